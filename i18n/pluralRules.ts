@@ -1,0 +1,3 @@
+// Hermes lacks Intl.PluralRules, which i18next requires.
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
