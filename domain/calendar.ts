@@ -14,6 +14,10 @@ export function toInstant(instant: InstantLike): Instant {
   return new Date(instant).toISOString();
 }
 
+export function getNow(): Instant {
+  return toInstant(Date.now());
+}
+
 export function toLocalDate(instant: InstantLike): LocalDate {
   return dayjs(instant).format("YYYY-MM-DD");
 }
@@ -78,4 +82,17 @@ export function isLocalDate(text: string): boolean {
   if (!/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
   const dayNumber = toDayNumber(text);
   return Number.isInteger(dayNumber) && fromDayNumber(dayNumber) === text;
+}
+
+export function isTimeOfDay(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+/** True for an ISO 8601 date and time with a UTC offset. */
+export function isInstant(text: string): boolean {
+  return (
+    /^.{10}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
+    isLocalDate(text.slice(0, 10)) &&
+    !Number.isNaN(Date.parse(text))
+  );
 }

@@ -21,3 +21,8 @@ export function buildWidgetSnapshot({ date, count, token, isQuitting }: WidgetSo
     sosUrl: "quitapp://sos",
   };
 }
+
+/** The snapshot for an installation without a profile. */
+export function buildEmptyWidgetSnapshot(date: LocalDate): WidgetSnapshot {
+  return buildWidgetSnapshot({ date, count: 0, token: null, isQuitting: false });
+}

@@ -25,6 +25,8 @@ export type CravingTool = (typeof CRAVING_TOOLS)[number];
 export const PURCHASE_STATES = ["done", "pending", "failed"] as const;
 export type PurchaseState = (typeof PURCHASE_STATES)[number];
 
+export const DEFAULT_REMINDER_TIME: TimeOfDay = "20:00";
+
 export interface Profile {
   id: string;
   /** ISO 4217 code. */
@@ -43,6 +45,14 @@ export interface TrackingPeriod {
   startAt: Instant;
   startDate: LocalDate;
   endDate: LocalDate | null;
+}
+
+export interface PeriodPlan {
+  mode: Mode;
+  /** The quit instant in quit mode, and the present otherwise. */
+  startAt: Instant;
+  /** Set in reduce mode only. */
+  dailyTarget: number | null;
 }
 
 export interface SmokingHabit {
@@ -134,7 +144,7 @@ export interface TipPurchase {
 export interface DeviceState {
   id: 1;
   widgetToken: string;
-  lastOpenedDate: LocalDate | null;
+  lastOpenedDate: LocalDate;
   /** First and last date, inclusive, of an absence that awaits the user's answer. */
   absenceFirstDate: LocalDate | null;
   absenceLastDate: LocalDate | null;

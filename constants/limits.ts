@@ -1,0 +1,17 @@
+export const Limits = {
+  maxCigarettesPerDay: 200,
+  maxPerPack: 100,
+  maxPackPrice: 1000,
+  maxHighDenominationPackPrice: 10_000_000,
+  maxQuitYearsAgo: 10,
+  maxQuitDaysAhead: 30,
+  maxNoteLength: 500,
+  minReflectionLength: 20,
+  maxReflectionLength: 2000,
+  maxGoalCount: 100,
+  maxGoalNameLength: 40,
+  maxGoalTarget: 1e12,
+  maxIntensity: 5,
+  maxConversionRate: 10_000_000,
+  maxBackupMegabytes: 50,
+} as const;
