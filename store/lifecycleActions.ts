@@ -1,0 +1,63 @@
+import type { Database } from "@/db/database";
+import { classifyOpenFailure, openDatabase } from "@/db/openDatabase";
+import { loadUserData } from "@/db/userData";
+import { toLocalDate } from "@/domain/calendar";
+import type { Services } from "@/services/types";
+import { createAppContext, type AppContext } from "./appContext";
+import { commitPatch } from "./commit";
+import { deriveFigures } from "./derive";
+import { refreshNotificationAccess } from "./notificationAccess";
+import { startNotificationSync } from "./notificationSync";
+import { startWidgetSync } from "./widgetSync";
+
+/** Brings the figures to the current date, and stores what follows from that date. Never rejects. */
+export async function refreshDate(context: AppContext): Promise<void> {
+  if (!context.store.getState().data) return;
+  try {
+    await commitPatch(context, () => ({}));
+  } catch {
+    // The figures advance without the write. The next successful write stores the same facts.
+    context.store.setState(({ data }) => ({ data: data && deriveFigures(data, toLocalDate(Date.now()), data) }));
+  }
+}
+
+/** Opens the database and loads its data. A failure becomes `status`. */
+export async function loadApp(context: AppContext): Promise<void> {
+  const { store, services } = context;
+  store.setState({ status: "loading" });
+  let database: Database | undefined;
+  try {
+    database = await openDatabase(services.databaseFile);
+    const today = toLocalDate(Date.now());
+    const userData = await database.runTransaction((transaction) => loadUserData(transaction, today));
+    store.setState({ database, data: userData && deriveFigures(userData, today) });
+  } catch (error) {
+    await database?.close().catch(() => undefined);
+    store.setState({ status: classifyOpenFailure(error) });
+    return;
+  }
+  await refreshDate(context);
+  store.setState({ status: "ready" });
+  await refreshNotificationAccess(context);
+}
+
+export async function resumeApp(context: AppContext): Promise<void> {
+  await context.enqueueWrite(async () => context.services.timeZoneMonitor?.syncTimeZone());
+  await refreshDate(context);
+  await refreshNotificationAccess(context);
+}
+
+/** Sets an unreadable database aside, unchanged, and starts with an empty one. */
+export async function replaceCorruptDatabase(context: AppContext): Promise<void> {
+  await context.services.databaseFile.quarantineFile();
+  await loadApp(context);
+}
+
+/** Creates the store and starts loading. Call it once per JavaScript runtime. */
+export function startApp(services: Services): AppContext {
+  const context = createAppContext(services);
+  startNotificationSync(context);
+  startWidgetSync(context);
+  void loadApp(context);
+  return context;
+}
