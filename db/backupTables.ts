@@ -13,9 +13,10 @@ const collections = Object.entries(collectionRepositories satisfies Record<Backu
 
 function createRowCounter(totalRowCount: number, onProgress?: ProgressListener): (rowCount: number) => void {
   let doneRowCount = 0;
+  onProgress?.(0);
   return (rowCount) => {
     doneRowCount += rowCount;
-    onProgress?.(doneRowCount / totalRowCount);
+    onProgress?.(Math.floor((100 * doneRowCount) / totalRowCount));
   };
 }
 
@@ -29,8 +30,16 @@ export async function readBackupTables(transaction: SqlExecutor, onProgress?: Pr
   return backup as Backup;
 }
 
-export async function replaceAllTables(transaction: SqlExecutor, backup: Backup, device: DeviceState, onProgress?: ProgressListener): Promise<void> {
-  const countRows = createRowCounter(collections.reduce((sum, [name]) => sum + backup[name].length, 0), onProgress);
+export async function replaceAllTables(
+  transaction: SqlExecutor,
+  backup: Backup,
+  device: DeviceState,
+  onProgress?: ProgressListener
+): Promise<void> {
+  const countRows = createRowCounter(
+    collections.reduce((sum, [name]) => sum + backup[name].length, 0),
+    onProgress
+  );
   await recreateSchema(transaction);
   await profile.upsertRow(transaction, backup.profile);
   await deviceState.upsertRow(transaction, device);

@@ -13,8 +13,12 @@ export async function selectRecentOutcome(executor: SqlExecutor): Promise<Outcom
 
 export async function selectCravingAggregates(executor: SqlExecutor): Promise<CravingAggregates> {
   const [byTool, byHour, [duration], [intensity]] = await Promise.all([
-    executor.queryRows<CravingAggregates["byTool"][number]>(`SELECT toolUsed AS tool, ${OUTCOME_COLUMNS} FROM cravingEvents GROUP BY 1`),
-    executor.queryRows<CravingAggregates["byHour"][number]>("SELECT localHour AS hour, count(*) AS count FROM cravingEvents GROUP BY 1"),
+    executor.queryRows<CravingAggregates["byTool"][number]>(
+      `SELECT toolUsed AS tool, ${OUTCOME_COLUMNS} FROM cravingEvents GROUP BY 1`
+    ),
+    executor.queryRows<CravingAggregates["byHour"][number]>(
+      "SELECT localHour AS hour, count(*) AS count FROM cravingEvents GROUP BY 1"
+    ),
     executor.queryRows<CravingAggregates["duration"]>(
       `WITH durations AS MATERIALIZED (
          SELECT unixepoch(endedAt) - unixepoch(at) AS seconds FROM cravingEvents WHERE smoked = 0 AND endedAt >= at

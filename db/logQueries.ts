@@ -29,7 +29,11 @@ export async function selectLastEnteredLog(executor: SqlExecutor, entryDate: Loc
 }
 
 export function repriceLogs(executor: SqlExecutor, { pricePerCig, startDate, endDate }: Repricing): Promise<void> {
-  return executor.runStatement("UPDATE cigaretteLogs SET pricePerCig = ? WHERE localDate >= ? AND localDate < ?", [pricePerCig, startDate, endDate]);
+  return executor.runStatement("UPDATE cigaretteLogs SET pricePerCig = ? WHERE localDate >= ? AND localDate < ?", [
+    pricePerCig,
+    startDate,
+    endDate,
+  ]);
 }
 
 export function multiplyLogPrices(executor: SqlExecutor, rate: number): Promise<void> {

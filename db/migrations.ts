@@ -54,7 +54,10 @@ async function applyMigrations(transaction: SqlExecutor, fromVersion: number): P
 export async function migrateSchema(transaction: SqlExecutor): Promise<void> {
   const [{ user_version: version }] = await transaction.queryRows<{ user_version: number }>("PRAGMA user_version");
   if (version > MIGRATIONS.length) {
-    throw new DatabaseOpenError("newerVersion", `user_version ${version} exceeds supported version ${MIGRATIONS.length}`);
+    throw new DatabaseOpenError(
+      "newerVersion",
+      `user_version ${version} exceeds supported version ${MIGRATIONS.length}`
+    );
   }
   if (version < MIGRATIONS.length) await applyMigrations(transaction, version);
 }

@@ -1,4 +1,10 @@
-import { DatabaseOpenError, type Database, type DatabaseFile, type DatabaseOpenFailure, type SqlConnection } from "./database";
+import {
+  DatabaseOpenError,
+  type Database,
+  type DatabaseFile,
+  type DatabaseOpenFailure,
+  type SqlConnection,
+} from "./database";
 import { migrateSchema } from "./migrations";
 import { createTaskQueue } from "./taskQueue";
 

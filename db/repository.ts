@@ -30,7 +30,10 @@ export class Repository<Row extends object> {
 
   /** `clause` is the SQL that follows the table name. */
   async selectRows(executor: SqlExecutor, clause = "ORDER BY rowid", parameters: SqlValue[] = []): Promise<Row[]> {
-    const rows = await executor.queryRows<StoredRow>(`SELECT ${this.columnList} FROM ${this.table} ${clause}`, parameters);
+    const rows = await executor.queryRows<StoredRow>(
+      `SELECT ${this.columnList} FROM ${this.table} ${clause}`,
+      parameters
+    );
     return rows.map((row) => this.decodeRow(row));
   }
 

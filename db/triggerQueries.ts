@@ -28,7 +28,9 @@ export async function selectTriggerCounts(executor: SqlExecutor, today: LocalDat
      ) GROUP BY 1`,
     [today]
   );
-  const cravings = await executor.queryRows<GroupRow>(`SELECT "trigger", count(*) AS count FROM cravingEvents GROUP BY 1`);
+  const cravings = await executor.queryRows<GroupRow>(
+    `SELECT "trigger", count(*) AS count FROM cravingEvents GROUP BY 1`
+  );
   return {
     logs: logs.filter(hasTrigger),
     cravings: cravings.filter(hasTrigger),

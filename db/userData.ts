@@ -27,17 +27,23 @@ export async function loadUserData(transaction: SqlExecutor, today: LocalDate): 
   ] as const;
   // Every statement is finalized before a rejection lets the caller close the connection.
   await Promise.allSettled(queries);
-  const [[profile], [device], periods, revisions, dayTotals, dayMarks, shieldAttempts, ...rest] = await Promise.all(queries);
+  const [[profile], [device], periods, revisions, dayTotals, dayMarks, shieldAttempts, ...rest] =
+    await Promise.all(queries);
   const [goals, milestoneChecks, copingPlans, tipStates, undoableLog] = rest;
 
   if (!profile && periods.length === 0 && dayTotals.size === 0) return null;
   if (!profile || !device || periods.length === 0 || revisions.length === 0) {
-    throw new DatabaseOpenError("corrupt", "profile, deviceState, trackingPeriods and profileRevisions each need a row");
+    throw new DatabaseOpenError(
+      "corrupt",
+      "profile, deviceState, trackingPeriods and profileRevisions each need a row"
+    );
   }
   const markedDates = new Set(dayMarks.map((mark) => mark.date));
   const history = { currency: profile.currency, periods, revisions, dayTotals, markedDates, shieldAttempts };
   const { activeCravingId } = device;
-  const activeCraving = activeCravingId ? await repositories.cravingEvents.selectRow(transaction, activeCravingId) : null;
+  const activeCraving = activeCravingId
+    ? await repositories.cravingEvents.selectRow(transaction, activeCravingId)
+    : null;
   return { profile, device, history, goals, milestoneChecks, copingPlans, tipStates, undoableLog, activeCraving };
 }
 

@@ -43,7 +43,8 @@ function checkUniqueFields(backup: Backup): void {
       const seenValues = new Set<unknown>();
       backup[collection as BackupCollection].forEach((row, index) => {
         seenValues.add(Reflect.get(row, field));
-        if (seenValues.size <= index) throw new RuleError("backupDuplicate", { path: `${collection}.${index}.${field}` });
+        if (seenValues.size <= index)
+          throw new RuleError("backupDuplicate", { path: `${collection}.${index}.${field}` });
       });
     }
   }

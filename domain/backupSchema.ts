@@ -1,7 +1,14 @@
 import * as v from "valibot";
 import { Limits } from "@/constants/limits";
 import type { Backup } from "@/types/backup";
-import { CRAVING_TOOLS, DEFAULT_REMINDER_TIME, MODES, PURCHASE_STATES, THEME_PREFERENCES, TRIGGERS } from "@/types/model";
+import {
+  CRAVING_TOOLS,
+  DEFAULT_REMINDER_TIME,
+  MODES,
+  PURCHASE_STATES,
+  THEME_PREFERENCES,
+  TRIGGERS,
+} from "@/types/model";
 import { isInstant, isLocalDate, isTimeOfDay, toInstant, toLocalHour } from "./calendar";
 import { isWithinLength } from "./inputs";
 
@@ -110,7 +117,10 @@ const savingsGoal = v.pipe(
     sortOrder: createIntegerSchema(-(2 ** 30), 2 ** 30),
   }),
   // A missing `celebratedAt` means that a reached goal was already celebrated; null means that it was not.
-  v.transform((goal) => ({ ...goal, celebratedAt: goal.celebratedAt === undefined ? goal.reachedAt : goal.celebratedAt }))
+  v.transform((goal) => ({
+    ...goal,
+    celebratedAt: goal.celebratedAt === undefined ? goal.reachedAt : goal.celebratedAt,
+  }))
 );
 
 export const backupSchema: v.GenericSchema<unknown, Backup> = v.object({

@@ -1,24 +1,19 @@
-import { SECOND_MS } from "./calendar";
-
 export const BREATH_SECONDS = { inhale: 2, exhale: 4 } as const;
 export const BREATH_CYCLE_SECONDS = BREATH_SECONDS.inhale + BREATH_SECONDS.exhale;
 
 export type BreathPhase = keyof typeof BREATH_SECONDS;
 
 export interface BreathProgress {
-  elapsedSeconds: number;
   phase: BreathPhase;
   /** Whole seconds left in `phase`, at least 1. */
   phaseRemainingSeconds: number;
   completedCycleCount: number;
 }
 
-export function getBreathProgress(elapsedMs: number): BreathProgress {
-  const elapsedSeconds = Math.floor(elapsedMs / SECOND_MS);
+export function getBreathProgress(elapsedSeconds: number): BreathProgress {
   const cycleSecond = elapsedSeconds % BREATH_CYCLE_SECONDS;
   const isInhaling = cycleSecond < BREATH_SECONDS.inhale;
   return {
-    elapsedSeconds,
     phase: isInhaling ? "inhale" : "exhale",
     phaseRemainingSeconds: (isInhaling ? BREATH_SECONDS.inhale : BREATH_CYCLE_SECONDS) - cycleSecond,
     completedCycleCount: Math.floor(elapsedSeconds / BREATH_CYCLE_SECONDS),

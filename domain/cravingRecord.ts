@@ -49,7 +49,9 @@ export function buildCravingRecord({ byTool, byHour, duration, intensity }: Crav
     eventCount: partCounts.reduce((sum, count) => sum + count),
     overall: isOutcomeSupported(overall) ? overall : null,
     tools: CRAVING_TOOLS.flatMap((tool) =>
-      byTool.filter((outcome) => outcome.tool === tool && isOutcomeSupported(outcome)).map((outcome) => ({ ...outcome, tool }))
+      byTool
+        .filter((outcome) => outcome.tool === tool && isOutcomeSupported(outcome))
+        .map((outcome) => ({ ...outcome, tool }))
     ),
     duration: duration.sampleCount >= MIN_SAMPLE_COUNT ? duration : null,
     intensity: intensity.sampleCount >= MIN_SAMPLE_COUNT ? intensity : null,

@@ -14,6 +14,7 @@ export const CRAVING_PHASES = ["rising", "peak", "easing"] as const;
 export type CravingPhase = (typeof CRAVING_PHASES)[number];
 
 export interface DelayProgress {
+  round: number;
   remainingSeconds: number;
   /** Seconds waited over all rounds. */
   totalElapsedSeconds: number;
@@ -22,12 +23,17 @@ export interface DelayProgress {
   guidanceIndex: number;
 }
 
-/** `round` is one-based. A clock set backward never yields more than a full round. */
-export function getDelayProgress(endsAt: Instant, round: number, nowMs: number): DelayProgress {
-  const remainingSeconds = Math.min(DELAY_SECONDS, Math.max(0, Math.ceil((Date.parse(endsAt) - nowMs) / SECOND_MS)));
+/** A clock set backward never yields more than a full round. */
+export function getRemainingSeconds(endsAt: Instant, nowMs: number): number {
+  return Math.min(DELAY_SECONDS, Math.max(0, Math.ceil((Date.parse(endsAt) - nowMs) / SECOND_MS)));
+}
+
+/** `round` is one-based. */
+export function getDelayProgress(remainingSeconds: number, round: number): DelayProgress {
   const elapsedSeconds = DELAY_SECONDS - remainingSeconds;
   const totalElapsedSeconds = (round - 1) * DELAY_SECONDS + elapsedSeconds;
   return {
+    round,
     remainingSeconds,
     totalElapsedSeconds,
     phase: totalElapsedSeconds >= DELAY_SECONDS ? "easing" : elapsedSeconds >= PEAK_START_SECONDS ? "peak" : "rising",
@@ -35,11 +41,15 @@ export function getDelayProgress(endsAt: Instant, round: number, nowMs: number):
   };
 }
 
-export function isEpisodeActive({ activeCravingId, cravingUpdatedAt, timerEndsAt }: DeviceState, nowMs: number): boolean {
-  return (
-    activeCravingId !== null &&
-    [cravingUpdatedAt, timerEndsAt].some((at) => at !== null && Math.abs(nowMs - Date.parse(at)) < EPISODE_TIMEOUT_MS)
-  );
+export function isWithinEpisodeTimeout(at: Instant | null, nowMs: number): boolean {
+  return at !== null && Math.abs(nowMs - Date.parse(at)) < EPISODE_TIMEOUT_MS;
+}
+
+export function isEpisodeActive(
+  { activeCravingId, cravingUpdatedAt, timerEndsAt }: DeviceState,
+  nowMs: number
+): boolean {
+  return activeCravingId !== null && [cravingUpdatedAt, timerEndsAt].some((at) => isWithinEpisodeTimeout(at, nowMs));
 }
 
 export function isTimerRunning({ timerEndsAt }: DeviceState, nowMs: number): boolean {

@@ -26,7 +26,10 @@ interface DayContext {
 }
 
 /** Builds one date's record. Its streak and savings fields are filled in by the pass over all dates. */
-export function createDayRecord(history: History, { date, period, revision, isToday, isShielded }: DayContext): DayRecord {
+export function createDayRecord(
+  history: History,
+  { date, period, revision, isToday, isShielded }: DayContext
+): DayRecord {
   const total = history.dayTotals.get(date);
   const day: DayRecord = {
     date,

@@ -36,13 +36,17 @@ export function buildFundingSeries(summary: Summary, projection: Projection, pro
   };
 
   let lastIndex = todayIndex;
-  while (progress.status !== "open" && lastIndex > 0 && getAmountAtIndex(lastIndex - 1) === progress.target) lastIndex--;
+  while (progress.status !== "open" && lastIndex > 0 && getAmountAtIndex(lastIndex - 1) === progress.target)
+    lastIndex--;
   let firstIndex = lastIndex;
   while (firstIndex > 0 && getAmountAtIndex(firstIndex) > 0) firstIndex--;
 
   const dayOffsets = progress.estimate ? sampleRange(0, countDaysBetween(today.date, progress.estimate.date)) : [];
   return {
-    actual: sampleRange(firstIndex, lastIndex).map((index) => ({ date: days[index].date, amount: getAmountAtIndex(index) })),
+    actual: sampleRange(firstIndex, lastIndex).map((index) => ({
+      date: days[index].date,
+      amount: getAmountAtIndex(index),
+    })),
     projected: dayOffsets.map((dayOffset) => {
       const date = addDays(today.date, dayOffset);
       return { date, amount: getFundedAmount(progress, getProjectedSaved(projection, date)) };

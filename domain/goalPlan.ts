@@ -43,7 +43,10 @@ export function upsertGoal(
 ): SavingsGoal[] {
   const existing = goals.find((goal) => goal.id === values.id);
   if (!existing) {
-    return [...goals, { ...values, reachedAt: null, purchasedAt: null, celebratedAt: null, sortOrder: getNextSortOrder(goals) }];
+    return [
+      ...goals,
+      { ...values, reachedAt: null, purchasedAt: null, celebratedAt: null, sortOrder: getNextSortOrder(goals) },
+    ];
   }
   const target = existing.purchasedAt ? existing.target : values.target;
   const edited = goals.map((goal) => (goal === existing ? { ...goal, name: values.name, target } : goal));
@@ -53,6 +56,9 @@ export function upsertGoal(
 /** Returns the open goal that would gain money if `goalId` were deleted, or null when none would. */
 export function findReleaseRecipient(plan: GoalPlan, summary: Summary, goalId: string): SavingsGoal | null {
   const others = plan.goals.filter(({ goal }) => goal.id !== goalId);
-  const allocations = allocateSavings(others.map(({ goal }) => goal), summary);
+  const allocations = allocateSavings(
+    others.map(({ goal }) => goal),
+    summary
+  );
   return allocations.find((allocation, index) => allocation.funded > others[index].funded)?.goal ?? null;
 }

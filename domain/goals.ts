@@ -26,7 +26,9 @@ function sortByFundingOrder(goals: SavingsGoal[]): SavingsGoal[] {
     const reachedAt = goal.reachedAt ?? goal.purchasedAt;
     return reachedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(reachedAt);
   };
-  return [...goals].sort((first, second) => getReachedMs(first) - getReachedMs(second) || first.sortOrder - second.sortOrder);
+  return [...goals].sort(
+    (first, second) => getReachedMs(first) - getReachedMs(second) || first.sortOrder - second.sortOrder
+  );
 }
 
 /** Distributes Saved over `goals` and returns them in funding order. */
@@ -38,12 +40,22 @@ export function allocateSavings(goals: SavingsGoal[], { saved, currency }: Funds
     nextOffset += target;
     const funded = isHeld(goal) ? target : getFundedAmount({ offset, target }, saved);
     const status = goal.purchasedAt ? "purchased" : funded === target ? "reached" : "open";
-    return { goal, status, target, funded, percent: status === "open" ? Math.floor((funded * 100) / target) : 100, offset };
+    return {
+      goal,
+      status,
+      target,
+      funded,
+      percent: status === "open" ? Math.floor((funded * 100) / target) : 100,
+      offset,
+    };
   });
 }
 
 /** Returns the part of `saved` that falls to one goal. */
-export function getFundedAmount({ offset, target }: Pick<GoalAllocation, "offset" | "target">, saved: MinorUnits): MinorUnits {
+export function getFundedAmount(
+  { offset, target }: Pick<GoalAllocation, "offset" | "target">,
+  saved: MinorUnits
+): MinorUnits {
   return Math.min(target, Math.max(0, saved - offset));
 }
 
@@ -53,8 +65,12 @@ export function getFundedAmount({ offset, target }: Pick<GoalAllocation, "offset
  */
 export function reopenUnfundedGoals(goals: SavingsGoal[], funds: Funds, onlyGoalId?: string): SavingsGoal[] {
   const held = allocateSavings(goals.filter(isHeld), funds);
-  const isCandidate = ({ goal }: GoalAllocation): boolean => !goal.purchasedAt && (!onlyGoalId || goal.id === onlyGoalId);
-  let remaining = held.reduce((sum, allocation) => (isCandidate(allocation) ? sum : sum - allocation.target), funds.saved);
+  const isCandidate = ({ goal }: GoalAllocation): boolean =>
+    !goal.purchasedAt && (!onlyGoalId || goal.id === onlyGoalId);
+  let remaining = held.reduce(
+    (sum, allocation) => (isCandidate(allocation) ? sum : sum - allocation.target),
+    funds.saved
+  );
   const reopenedIds = new Set<string>();
   for (const { goal, target } of held.filter(isCandidate)) {
     remaining -= target;

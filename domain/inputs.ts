@@ -4,6 +4,7 @@ import { Limits } from "@/constants/limits";
 import type { Instant, LocalDate, Mode, PeriodPlan, SmokingHabit, TimeOfDay } from "@/types/model";
 import { addDays, addYears, combineDateAndTime, isLocalDate, isTimeOfDay, toLocalDate, toTimeOfDay } from "./calendar";
 import { RuleError } from "./errors";
+import { toMajorUnits, toMinorUnits } from "./money";
 import { parseDecimal, type ThreeDigitPolicy } from "./numberParser";
 
 export type HabitInput = Record<keyof SmokingHabit, string>;
@@ -55,7 +56,7 @@ export function parseGoalTarget(text: string, currency: string): number {
 
 /** Returns the text that a money field shows for a stored `amount`. */
 export function toMoneyInput(amount: number, currency: string): string {
-  return amount.toFixed(getCurrencyDigits(currency));
+  return toMajorUnits(toMinorUnits(amount, currency), currency).toFixed(getCurrencyDigits(currency));
 }
 
 export function parseBaseline(text: string): number {
@@ -141,6 +142,10 @@ export function parseTimeOfDay(text: string): TimeOfDay {
 
 export function toDateTimeInput(instant: Instant): DateTimeInput {
   return { date: toLocalDate(instant), time: toTimeOfDay(instant) };
+}
+
+export function isSameMinute(input: DateTimeInput | null, instant: Instant): boolean {
+  return input?.date === toLocalDate(instant) && input.time === toTimeOfDay(instant);
 }
 
 /** A null `input` stands for `now`. */

@@ -38,7 +38,10 @@ function listEntries({ days, today, currency }: Summary): LedgerEntry[] {
     if (previous?.period !== day.period) {
       addEntry(isQuit && hasQuitBefore ? "newAttempt" : "periodStart", day);
       hasQuitBefore ||= isQuit;
-    } else if (previous.revision !== day.revision && Object.keys(getChangedHabitValues(previous.revision, day.revision)).length > 0) {
+    } else if (
+      previous.revision !== day.revision &&
+      Object.keys(getChangedHabitValues(previous.revision, day.revision)).length > 0
+    ) {
       addEntry("revision", day);
     }
 

@@ -6,7 +6,9 @@ const AVERAGE_WINDOW_DAYS = 7;
 
 /** Returns the mean count of `period`'s last 7 days before `days[endIndex]`, or null when it has none. */
 export function getRecentAverage(days: DayRecord[], endIndex: number, period: TrackingPeriod | null): number | null {
-  const window = days.slice(Math.max(0, endIndex - AVERAGE_WINDOW_DAYS), endIndex).filter((day) => day.period === period);
+  const window = days
+    .slice(Math.max(0, endIndex - AVERAGE_WINDOW_DAYS), endIndex)
+    .filter((day) => day.period === period);
   return window.length === 0 ? null : window.reduce((sum, day) => sum + day.count, 0) / window.length;
 }
 

@@ -1,7 +1,8 @@
 import { MILESTONES } from "@/content";
 import type { Milestone } from "@/types/content";
-import type { Instant, MilestoneCheck } from "@/types/model";
+import type { MilestoneCheck, TrackingPeriod } from "@/types/model";
 import { MINUTE_MS } from "./calendar";
+import { getQuitAt } from "./periods";
 
 export type MilestoneStatus = "locked" | "ready" | "checked";
 
@@ -12,18 +13,23 @@ export interface MilestoneProgress {
   remainingMs: number | null;
 }
 
-export function listMilestones(quitAt: Instant | null, checks: MilestoneCheck[], nowMs: number): MilestoneProgress[] {
+/** Returns the whole minutes since the quit instant: negative before it, and null outside quit mode. */
+export function getMinutesSinceQuit(periods: TrackingPeriod[], nowMs: number): number | null {
+  const quitAt = getQuitAt(periods);
+  return quitAt === null ? null : Math.floor((nowMs - Date.parse(quitAt)) / MINUTE_MS);
+}
+
+export function listMilestones(minutesSinceQuit: number | null, checks: MilestoneCheck[]): MilestoneProgress[] {
   return MILESTONES.map((milestone) => {
-    if (quitAt === null) return { milestone, status: "locked", remainingMs: null };
-    const remainingMs = Date.parse(quitAt) + milestone.offsetMinutes * MINUTE_MS - nowMs;
-    if (remainingMs > 0) return { milestone, status: "locked", remainingMs };
+    const remainingMs = minutesSinceQuit === null ? null : (milestone.offsetMinutes - minutesSinceQuit) * MINUTE_MS;
+    if (remainingMs === null || remainingMs > 0) return { milestone, status: "locked", remainingMs };
     const isChecked = checks.some((check) => check.key === milestone.key);
     return { milestone, status: isChecked ? "checked" : "ready", remainingMs: null };
   });
 }
 
-/** Drops the checks whose milestone is locked under `quitAt`. */
-export function filterReadyChecks(quitAt: Instant, checks: MilestoneCheck[], nowMs: number): MilestoneCheck[] {
-  const locked = listMilestones(quitAt, checks, nowMs).filter(({ status }) => status === "locked");
+/** Drops the checks whose milestone is locked. */
+export function filterReadyChecks(minutesSinceQuit: number | null, checks: MilestoneCheck[]): MilestoneCheck[] {
+  const locked = listMilestones(minutesSinceQuit, checks).filter(({ status }) => status === "locked");
   return checks.filter((check) => !locked.some(({ milestone }) => milestone.key === check.key));
 }

@@ -9,6 +9,10 @@ export function toMinorUnits(amount: number, currency: string): MinorUnits {
   return Math.floor(amount * 10 ** getCurrencyDigits(currency) + 0.5 + ROUNDING_TOLERANCE);
 }
 
+export function toMajorUnits(amount: MinorUnits, currency: string): number {
+  return amount / 10 ** getCurrencyDigits(currency);
+}
+
 export function getPricePerCigarette(habit: SmokingHabit): number {
   return habit.packPrice / habit.perPack;
 }
@@ -24,7 +28,8 @@ export class CompensatedSum {
 
   addValue(value: number): void {
     const nextSum = this.sum + value;
-    this.compensation += Math.abs(this.sum) >= Math.abs(value) ? this.sum - nextSum + value : value - nextSum + this.sum;
+    this.compensation +=
+      Math.abs(this.sum) >= Math.abs(value) ? this.sum - nextSum + value : value - nextSum + this.sum;
     this.sum = nextSum;
   }
 

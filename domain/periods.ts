@@ -1,4 +1,5 @@
 import type { Instant, LocalDate, TrackingPeriod } from "@/types/model";
+import { toLocalDate } from "./calendar";
 
 export function isDateInPeriod(date: LocalDate, period: TrackingPeriod): boolean {
   return period.startDate <= date && (period.endDate === null || date < period.endDate);
@@ -45,10 +46,11 @@ export function appendPeriod(periods: TrackingPeriod[], period: TrackingPeriod):
 }
 
 /** Moves the start of the latest period. The end of an adjoining earlier period moves with it. */
-export function moveLatestPeriod(periods: TrackingPeriod[], startAt: Instant, startDate: LocalDate): TrackingPeriod[] {
+export function moveLatestPeriod(periods: TrackingPeriod[], startAt: Instant): TrackingPeriod[] {
   const latest = getLatestPeriod(periods);
+  if (startAt === latest.startAt) return periods;
   const earlier = periods
     .slice(0, -1)
     .map((period) => (period.endDate === latest.startDate ? { ...period, endDate: null } : period));
-  return appendPeriod(earlier, { ...latest, startAt, startDate, endDate: null });
+  return appendPeriod(earlier, { ...latest, startAt, startDate: toLocalDate(startAt), endDate: null });
 }

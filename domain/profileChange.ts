@@ -1,17 +1,14 @@
-import { Limits } from "@/constants/limits";
 import type { History } from "@/types/history";
-import type { Instant, LocalDate, PeriodPlan, ProfileRevision, SavingsGoal, SmokingHabit } from "@/types/model";
+import type { Instant, LocalDate, PeriodPlan, ProfileRevision, SmokingHabit } from "@/types/model";
 import { addDays, toLocalDate } from "./calendar";
-import { RuleError } from "./errors";
-import { getMaxPackPrice, parseDate } from "./inputs";
 import { getPricePerCigarette } from "./money";
-import { appendPeriod, findPeriod, getLatestPeriod, moveLatestPeriod, truncatePeriods } from "./periods";
+import { appendPeriod, findPeriod, moveLatestPeriod, truncatePeriods } from "./periods";
 import { editRevisions, findRevision, getChangedHabitValues, reviseFromDate } from "./revisions";
 
 export type HabitChangeScope = "fromToday" | "correction";
 
 export type ProfileChange =
-  | { type: "habit"; habit: Partial<SmokingHabit>; scope: HabitChangeScope }
+  | { type: "habit"; habit: SmokingHabit; scope: HabitChangeScope }
   | { type: "target"; dailyTarget: number }
   | { type: "correctQuitDate"; quitAt: Instant }
   /** With `relapseDate`, earlier periods end there: the user smoked from that date without logging. */
@@ -37,7 +34,12 @@ function repriceHistory(history: History, { startDate, endDate, pricePerCig }: R
   return { ...history, dayTotals };
 }
 
-function changeHabit(history: History, habit: Partial<SmokingHabit>, scope: HabitChangeScope, today: LocalDate): ProfileChangeResult {
+function changeHabit(
+  history: History,
+  habit: SmokingHabit,
+  scope: HabitChangeScope,
+  today: LocalDate
+): ProfileChangeResult {
   const current = findRevision(history.revisions, today);
   const values = getChangedHabitValues(current, habit);
   if (Object.keys(values).length === 0) return { history };
@@ -64,20 +66,28 @@ export function getTargetStartDate(history: History, dailyTarget: number, today:
 function changeTarget(history: History, dailyTarget: number, today: LocalDate): ProfileRevision[] {
   // A target left from an earlier reduce period must not apply while the new one waits for tomorrow.
   const hasStaleTarget =
-    findPeriod(history.periods, today)?.mode !== "reduce" && findRevision(history.revisions, today).dailyTarget !== null;
-  const revisions = hasStaleTarget ? reviseFromDate(history.revisions, today, { dailyTarget: null }) : history.revisions;
+    findPeriod(history.periods, today)?.mode !== "reduce" &&
+    findRevision(history.revisions, today).dailyTarget !== null;
+  const revisions = hasStaleTarget
+    ? reviseFromDate(history.revisions, today, { dailyTarget: null })
+    : history.revisions;
   return reviseFromDate(revisions, getTargetStartDate(history, dailyTarget, today), { dailyTarget });
 }
 
 /** `periodId` identifies the period that a "newPeriod" change adds. */
-export function applyProfileChange(history: History, change: ProfileChange, today: LocalDate, periodId: string): ProfileChangeResult {
+export function applyProfileChange(
+  history: History,
+  change: ProfileChange,
+  today: LocalDate,
+  periodId: string
+): ProfileChangeResult {
   switch (change.type) {
     case "habit":
       return changeHabit(history, change.habit, change.scope, today);
     case "target":
       return { history: { ...history, revisions: changeTarget(history, change.dailyTarget, today) } };
     case "correctQuitDate":
-      return { history: { ...history, periods: moveLatestPeriod(history.periods, change.quitAt, toLocalDate(change.quitAt)) } };
+      return { history: { ...history, periods: moveLatestPeriod(history.periods, change.quitAt) } };
     case "newPeriod": {
       const { mode, startAt, dailyTarget } = change.plan;
       const earlier = change.relapseDate ? truncatePeriods(history.periods, change.relapseDate) : history.periods;
@@ -92,28 +102,4 @@ export function applyProfileChange(history: History, change: ProfileChange, toda
 /** False for a change that only looks ahead. Such a change never takes a reached goal back. */
 export function isCorrection(change: ProfileChange, today: LocalDate): boolean {
   return change.type !== "newPeriod" || (change.relapseDate ?? toLocalDate(change.plan.startAt)) < today;
-}
-
-/** Returns the day after the latest period's last log, or else today. */
-export function getDefaultRelapseDate(history: History, today: LocalDate): LocalDate {
-  const { startDate } = getLatestPeriod(history.periods);
-  const lastLogDate = [...history.dayTotals.keys()].filter((date) => date >= startDate).sort().at(-1);
-  return lastLogDate && lastLogDate < today ? addDays(lastLogDate, 1) : today;
-}
-
-export function parseRelapseDate(text: string, history: History, today: LocalDate): LocalDate {
-  const date = parseDate(text);
-  if (date < getLatestPeriod(history.periods).startDate || date > today) throw new RuleError("relapseDateOutOfRange");
-  return date;
-}
-
-/** Throws if multiplying by `rate` would put a pack price or goal target past its limit in `currency`. */
-export function checkConversion(history: History, goals: SavingsGoal[], currency: string, rate: number): void {
-  const maxPackPrice = getMaxPackPrice(currency);
-  if (
-    history.revisions.some((revision) => revision.packPrice * rate > maxPackPrice) ||
-    goals.some((goal) => goal.target * rate > Limits.maxGoalTarget)
-  ) {
-    throw new RuleError("conversionOutOfRange", { maxPackPrice, maxGoalTarget: Limits.maxGoalTarget });
-  }
 }

@@ -70,7 +70,11 @@ export function projectSavingsIfQuitting(history: History, summary: Summary): Pr
   return projectSavings({ ...history, periods: appendPeriod(history.periods, period) }, summary);
 }
 
-function getSavedAfterDays({ carriedAmount, periodBalance, dailyRate }: Segment, dayCount: number, currency: string): MinorUnits {
+function getSavedAfterDays(
+  { carriedAmount, periodBalance, dailyRate }: Segment,
+  dayCount: number,
+  currency: string
+): MinorUnits {
   return toMinorUnits(getSavedAmount({ carriedAmount, periodBalance: periodBalance + dayCount * dailyRate }), currency);
 }
 
@@ -80,9 +84,8 @@ export function getProjectedSaved({ currency, segments }: Projection, date: Loca
   return getSavedAfterDays(segment, countDaysBetween(segment.startDate, date), currency);
 }
 
-/** Returns the first positive daily rate from today on, in major units, or 0. */
-export function getFirstDailyRate(projection: Projection): number {
-  return projection.segments.find((segment) => segment.dailyRate > 0)?.dailyRate ?? 0;
+export function hasPositiveRate(projection: Projection): boolean {
+  return projection.segments.some((segment) => segment.dailyRate > 0);
 }
 
 /** Returns the first date after today on which projected Saved covers `amount`, or null within the horizon. */

@@ -9,13 +9,21 @@ export function findRevision(revisions: ProfileRevision[], date: LocalDate): Pro
 }
 
 /** Writes `values` to the revision in force on `date` and to every later one. */
-export function editRevisions(revisions: ProfileRevision[], date: LocalDate, values: RevisionValues): ProfileRevision[] {
+export function editRevisions(
+  revisions: ProfileRevision[],
+  date: LocalDate,
+  values: RevisionValues
+): ProfileRevision[] {
   const { effectiveDate } = findRevision(revisions, date);
   return revisions.map((revision) => (revision.effectiveDate >= effectiveDate ? { ...revision, ...values } : revision));
 }
 
 /** Applies `values` from `date` on, adding a revision unless `date` is on or before the first day of its own. */
-export function reviseFromDate(revisions: ProfileRevision[], date: LocalDate, values: RevisionValues): ProfileRevision[] {
+export function reviseFromDate(
+  revisions: ProfileRevision[],
+  date: LocalDate,
+  values: RevisionValues
+): ProfileRevision[] {
   const current = findRevision(revisions, date);
   const nextRevisions = [...revisions];
   if (current.effectiveDate < date) {
@@ -25,10 +33,15 @@ export function reviseFromDate(revisions: ProfileRevision[], date: LocalDate, va
 }
 
 /** Returns the habit values of `next` that differ from those of `current`. */
-export function getChangedHabitValues(current: SmokingHabit, next: Partial<SmokingHabit>): Partial<SmokingHabit> {
+export function getChangedHabitValues(current: SmokingHabit, next: SmokingHabit): Partial<SmokingHabit> {
   const values: Partial<SmokingHabit> = {};
   for (const field of ["baselinePerDay", "perPack", "packPrice"] as const) {
-    if (next[field] !== undefined && next[field] !== current[field]) values[field] = next[field];
+    if (next[field] !== current[field]) values[field] = next[field];
   }
   return values;
+}
+
+/** Returns the target that applies from tomorrow on. */
+export function getLatestTarget(revisions: ProfileRevision[]): number | null {
+  return revisions[revisions.length - 1].dailyTarget;
 }

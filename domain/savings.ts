@@ -36,6 +36,9 @@ export class SavingsAccumulator implements SavingsPosition {
   }
 
   get amountAtMidnight(): number {
-    return getSavedAmount({ carriedAmount: this.carriedAmount, periodBalance: this.periodBalance + this.deferredAmount });
+    return getSavedAmount({
+      carriedAmount: this.carriedAmount,
+      periodBalance: this.periodBalance + this.deferredAmount,
+    });
   }
 }

@@ -21,6 +21,10 @@ export function findShieldAttempt(attempts: ShieldAttempt[], slipDate: LocalDate
   return attempts.find((attempt) => attempt.slipDate === slipDate);
 }
 
+export function getShieldProgress(attempts: ShieldAttempt[], slipDate: LocalDate): ShieldProgress {
+  return findShieldAttempt(attempts, slipDate) ?? EMPTY_SHIELD_PROGRESS;
+}
+
 export function countCompletedActivities({ breathingDone, walkDone, reflection }: ShieldProgress): number {
   return Number(breathingDone) + Number(walkDone) + Number(isReflectionComplete(reflection));
 }

@@ -34,7 +34,13 @@ export function listWeeklySpending(history: History, summary: Summary, firstWeek
   const days = listRecentDays(history, summary, countDaysBetween(firstDate, today) + 1);
   return Array.from({ length: WEEK_COUNT }, (_, index) => {
     const week = days.slice(index * 7, index * 7 + 7);
-    return { startDate: week[0].date, spent: toMinorUnits(week.reduce((sum, day) => sum + day.cost, 0), history.currency) };
+    return {
+      startDate: week[0].date,
+      spent: toMinorUnits(
+        week.reduce((sum, day) => sum + day.cost, 0),
+        history.currency
+      ),
+    };
   });
 }
 
@@ -42,5 +48,8 @@ export function rankTriggers(counts: TriggerCount[]): RankedTrigger[] {
   const total = counts.reduce((sum, { count }) => sum + count, 0);
   return counts
     .map((entry) => ({ ...entry, percent: Math.round((entry.count * 100) / total) }))
-    .sort((first, second) => second.count - first.count || TRIGGERS.indexOf(first.trigger) - TRIGGERS.indexOf(second.trigger));
+    .sort(
+      (first, second) =>
+        second.count - first.count || TRIGGERS.indexOf(first.trigger) - TRIGGERS.indexOf(second.trigger)
+    );
 }

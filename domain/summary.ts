@@ -22,7 +22,9 @@ function getSpentAmount(history: History): number {
 /** Derives every figure in one pass over the dates up to `today`. */
 export function summarizeHistory(history: History, today: LocalDate): Summary {
   const { currency, periods, revisions, shieldAttempts } = history;
-  const shieldedDates = new Set(shieldAttempts.filter((attempt) => attempt.completedDate).map((attempt) => attempt.slipDate));
+  const shieldedDates = new Set(
+    shieldAttempts.filter((attempt) => attempt.completedDate).map((attempt) => attempt.slipDate)
+  );
   const streak = new StreakAccumulator(history, today);
   const money = new SavingsAccumulator();
   const cigarettes = new SavingsAccumulator();

@@ -15,7 +15,12 @@ async function createChannel(): Promise<void> {
   });
 }
 
-async function scheduleNotification(identifier: string, trigger: Notifications.SchedulableNotificationTriggerInput, title: string, body: string): Promise<void> {
+async function scheduleNotification(
+  identifier: string,
+  trigger: Notifications.SchedulableNotificationTriggerInput,
+  title: string,
+  body: string
+): Promise<void> {
   await createChannel();
   await Notifications.scheduleNotificationAsync({
     identifier,
@@ -27,7 +32,12 @@ async function scheduleNotification(identifier: string, trigger: Notifications.S
 export function createNotifier(): Notifier {
   Notifications.setNotificationHandler({
     // Android hides the banner when `shouldPlaySound` is false.
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
 
   return {
@@ -44,7 +54,12 @@ export function createNotifier(): Notifier {
       scheduleNotification(id, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt }, title, body),
     scheduleDaily: (id, time, title, body) => {
       const [hour, minute] = time.split(":").map(Number);
-      return scheduleNotification(id, { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute }, title, body);
+      return scheduleNotification(
+        id,
+        { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute },
+        title,
+        body
+      );
     },
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),

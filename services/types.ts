@@ -23,7 +23,7 @@ export interface Notifier {
   exactAlarms?: { hasAccess(): Promise<boolean>; openSettings(): Promise<void> };
 }
 
-export const TIP_PRODUCT_IDS = ["tip.small", "tip.medium", "tip.large"] as const;
+export const TIP_PRODUCT_IDS = ["tipSmall", "tipMedium", "tipLarge"] as const;
 export type TipProductId = (typeof TIP_PRODUCT_IDS)[number];
 
 export interface TipProduct {

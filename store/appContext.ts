@@ -70,7 +70,3 @@ export function requireData({ data }: AppState): AppData {
 export function tickClock({ clockStore }: AppContext): void {
   clockStore.setState({ nowMs: Date.now() });
 }
-
-export function showToast({ store }: AppContext, message: string, tone: Toast["tone"] = "success"): void {
-  store.setState({ toast: { message, tone } });
-}

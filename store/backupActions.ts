@@ -8,9 +8,10 @@ import { NO_EPISODE } from "@/domain/cravingTimer";
 import { i18n } from "@/i18n";
 import type { Backup, ProgressListener } from "@/types/backup";
 import type { DeviceState } from "@/types/model";
-import { getDatabase, showToast, type AppContext, type AppData } from "./appContext";
+import { getDatabase, type AppContext, type AppData } from "./appContext";
 import { commitData } from "./commit";
 import { deriveFigures, reconcileFacts } from "./derive";
+import { showToast } from "./overlayActions";
 
 /** Resolves to the validated backup, or to null when the user cancels. Nothing is stored. */
 export async function pickBackup({ services }: AppContext, onPicked?: () => void): Promise<Backup | null> {
@@ -62,5 +63,6 @@ export async function eraseAllData(context: AppContext): Promise<void> {
     databaseFile.deleteQuarantinedFiles(),
     notifier.dismissAll(),
   ]);
-  if (results.some(({ status }) => status === "rejected")) showToast(context, i18n.t("backup.eraseIncomplete"), "error");
+  if (results.some(({ status }) => status === "rejected"))
+    showToast(context, i18n.t("backup.eraseIncomplete"), "error");
 }

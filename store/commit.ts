@@ -19,7 +19,10 @@ export interface WriteScope {
 export type Patch = Partial<UserData>;
 
 /** Runs `task` in a transaction, and publishes its result only after the commit. */
-export function commitData<Data extends AppData | null>(context: AppContext, task: (transaction: SqlExecutor) => Promise<Data>): Promise<Data> {
+export function commitData<Data extends AppData | null>(
+  context: AppContext,
+  task: (transaction: SqlExecutor) => Promise<Data>
+): Promise<Data> {
   return context.enqueueWrite(async () => {
     const data = await getDatabase(context).runTransaction(task);
     tickClock(context);
@@ -29,7 +32,10 @@ export function commitData<Data extends AppData | null>(context: AppContext, tas
 }
 
 /** Stores the patch that `createPatch` returns. If anything throws, neither database nor state changes. */
-export function commitPatch(context: AppContext, createPatch: (scope: WriteScope) => Patch | Promise<Patch>): Promise<AppData> {
+export function commitPatch(
+  context: AppContext,
+  createPatch: (scope: WriteScope) => Patch | Promise<Patch>
+): Promise<AppData> {
   const now = getNow();
   const today = toLocalDate(now);
   return commitData(context, async (transaction) => {

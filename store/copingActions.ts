@@ -31,6 +31,8 @@ export function saveTipRotation(context: AppContext, shownIds: string[]): Promis
 
 export function setTipHelpful(context: AppContext, tipId: string, helpful: boolean): Promise<AppData> {
   return commitPatch(context, ({ data }) => ({
-    tipStates: addMissingTipStates(data.tipStates, [tipId]).map((state) => (state.tipId === tipId ? { ...state, helpful } : state)),
+    tipStates: addMissingTipStates(data.tipStates, [tipId]).map((state) =>
+      state.tipId === tipId ? { ...state, helpful } : state
+    ),
   }));
 }

@@ -60,7 +60,11 @@ export async function startDelayTimer(context: AppContext): Promise<void> {
     const { activeCraving, device } = await continueEpisode(scope);
     return {
       activeCraving: { ...activeCraving, toolUsed: "delay" },
-      device: { ...device, timerEndsAt: toInstant(nowMs + DELAY_SECONDS * SECOND_MS), timerRound: device.timerRound + 1 },
+      device: {
+        ...device,
+        timerEndsAt: toInstant(nowMs + DELAY_SECONDS * SECOND_MS),
+        timerRound: device.timerRound + 1,
+      },
     };
   });
   void requestNotificationAccess(context);
@@ -75,7 +79,11 @@ export function stopDelayTimer(context: AppContext): Promise<AppData> {
 }
 
 /** Stores the answer and ends the episode. A dismissal (`smoked` null) leaves an episode with a running timer open. */
-export function finishEpisode(context: AppContext, smoked: boolean | null, details: CravingDetails = {}): Promise<AppData> {
+export function finishEpisode(
+  context: AppContext,
+  smoked: boolean | null,
+  details: CravingDetails = {}
+): Promise<AppData> {
   return commitPatch(context, async (scope) => {
     const { activeCraving, device } = await continueEpisode(scope);
     const event = { ...activeCraving, ...details, smoked };

@@ -10,7 +10,10 @@ import type { AppData } from "./appContext";
 export function deriveFigures(data: UserData, today: LocalDate, previous?: AppData): AppData {
   const isSummaryCurrent = previous?.history === data.history && previous.summary.today.date === today;
   const summary = isSummaryCurrent ? previous.summary : summarizeHistory(data.history, today);
-  const goalPlan = isSummaryCurrent && previous.goals === data.goals ? previous.goalPlan : planGoals(data.history, summary, data.goals);
+  const goalPlan =
+    isSummaryCurrent && previous.goals === data.goals
+      ? previous.goalPlan
+      : planGoals(data.history, summary, data.goals);
   return { ...data, summary, goalPlan };
 }
 
@@ -25,9 +28,13 @@ function removeObsoleteAttempts(data: AppData): AppData {
 }
 
 function stampReachedGoals(data: AppData, now: Instant): AppData {
-  const filled = data.goalPlan.goals.filter(({ status, goal }) => status === "reached" && !goal.reachedAt).map(({ goal }) => goal);
+  const filled = data.goalPlan.goals
+    .filter(({ status, goal }) => status === "reached" && !goal.reachedAt)
+    .map(({ goal }) => goal);
   if (filled.length === 0) return data;
-  return applyPatch(data, { goals: data.goals.map((goal) => (filled.includes(goal) ? { ...goal, reachedAt: now } : goal)) });
+  return applyPatch(data, {
+    goals: data.goals.map((goal) => (filled.includes(goal) ? { ...goal, reachedAt: now } : goal)),
+  });
 }
 
 function recordOpening(data: AppData): AppData {

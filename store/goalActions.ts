@@ -22,7 +22,8 @@ function requireGoal({ goals }: AppData, goalId: string): SavingsGoal {
 /** Adds a goal at the end of the order, or edits the one with `goalId`. */
 export function saveGoal(context: AppContext, input: GoalInput, goalId?: string): Promise<AppData> {
   return commitPatch(context, async ({ transaction, data, now }) => {
-    if (!goalId && data.goals.length >= Limits.maxGoalCount) throw new RuleError("goalLimit", { max: Limits.maxGoalCount });
+    if (!goalId && data.goals.length >= Limits.maxGoalCount)
+      throw new RuleError("goalLimit", { max: Limits.maxGoalCount });
     const name = parseGoalName(input.name);
     const target = parseGoalTarget(input.target, data.profile.currency);
     const id = goalId ? requireGoal(data, goalId).id : await generateId(transaction);

@@ -53,9 +53,20 @@ export async function replaceCorruptDatabase(context: AppContext): Promise<void>
   await loadApp(context);
 }
 
-/** Creates the store and starts loading. Call it once per JavaScript runtime. */
+const contextsByServices = new WeakMap<Services, AppContext>();
+
+/**
+ * Creates the store and starts loading. Android can remount the root view in a running JavaScript runtime,
+ * so a second call with the same `services` resumes the first context instead of opening the database again.
+ */
 export function startApp(services: Services): AppContext {
+  const runningContext = contextsByServices.get(services);
+  if (runningContext) {
+    void resumeApp(runningContext);
+    return runningContext;
+  }
   const context = createAppContext(services);
+  contextsByServices.set(services, context);
   startNotificationSync(context);
   startWidgetSync(context);
   void loadApp(context);

@@ -38,7 +38,10 @@ export async function writeLog(scope: WriteScope, input: LogInput, existing?: Ci
     localDate,
     trigger: input.trigger,
     note: parseNote(input.note),
-    pricePerCig: existing?.localDate === localDate ? existing.pricePerCig : getPricePerCigarette(findRevision(data.history.revisions, localDate)),
+    pricePerCig:
+      existing?.localDate === localDate
+        ? existing.pricePerCig
+        : getPricePerCigarette(findRevision(data.history.revisions, localDate)),
     createdAt: existing?.createdAt ?? now,
     id: existing?.id ?? (await generateId(transaction)),
   });
@@ -58,7 +61,9 @@ async function requireLog({ transaction }: WriteScope, logId: string): Promise<C
 
 /** Adds a log, or edits the one with `logId`. */
 export function saveLog(context: AppContext, input: LogInput, logId?: string): Promise<AppData> {
-  return commitPatch(context, async (scope) => writeLog(scope, input, logId ? await requireLog(scope, logId) : undefined));
+  return commitPatch(context, async (scope) =>
+    writeLog(scope, input, logId ? await requireLog(scope, logId) : undefined)
+  );
 }
 
 export function deleteLog(context: AppContext, logId: string): Promise<AppData> {
@@ -75,7 +80,11 @@ export async function undoLastLog(context: AppContext): Promise<CigaretteLog | n
   return removedLog;
 }
 
-export function writeDayMark({ data: { history, summary }, today }: WriteScope, isMarked: boolean, date = today): Patch {
+export function writeDayMark(
+  { data: { history, summary }, today }: WriteScope,
+  isMarked: boolean,
+  date = today
+): Patch {
   const markedDates = new Set(history.markedDates);
   if (!isMarked) markedDates.delete(date);
   else if (getDayRecord(history, summary, parsePastDate(date, today)).hasSmoked) throw new RuleError("dayHasLogs");

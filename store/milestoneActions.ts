@@ -1,5 +1,4 @@
-import { listMilestones } from "@/domain/milestones";
-import { getQuitAt } from "@/domain/periods";
+import { getMinutesSinceQuit, listMilestones } from "@/domain/milestones";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch } from "./commit";
 
@@ -7,7 +6,7 @@ import { commitPatch } from "./commit";
 export function setMilestoneChecked(context: AppContext, key: string, isChecked: boolean): Promise<AppData> {
   return commitPatch(context, ({ data: { history, milestoneChecks }, now }) => {
     if (!isChecked) return { milestoneChecks: milestoneChecks.filter((check) => check.key !== key) };
-    const milestones = listMilestones(getQuitAt(history.periods), milestoneChecks, Date.parse(now));
+    const milestones = listMilestones(getMinutesSinceQuit(history.periods, Date.parse(now)), milestoneChecks);
     const isReady = milestones.some(({ milestone, status }) => milestone.key === key && status === "ready");
     return isReady ? { milestoneChecks: [...milestoneChecks, { key, checkedAt: now }] } : {};
   });

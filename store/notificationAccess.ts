@@ -1,7 +1,10 @@
 import type { NotificationPermission } from "@/services/types";
 import type { AppContext, AppState } from "./appContext";
 
-async function updateAccess({ store, services }: AppContext, pendingPermission: Promise<NotificationPermission>): Promise<void> {
+async function updateAccess(
+  { store, services }: AppContext,
+  pendingPermission: Promise<NotificationPermission>
+): Promise<void> {
   const permission = await pendingPermission.catch((): NotificationPermission => "denied");
   const hasExactAlarms = await services.notifier.exactAlarms?.hasAccess().catch(() => undefined);
   store.setState({ notificationAccess: { permission, lacksExactAlarms: hasExactAlarms === false } });
@@ -19,4 +22,12 @@ export async function requestNotificationAccess(context: AppContext): Promise<vo
 
 export function areNotificationsBlocked({ notificationAccess, hasSchedulingError }: AppState): boolean {
   return hasSchedulingError || notificationAccess?.permission === "denied";
+}
+
+export async function openNotificationSettings({ services }: AppContext): Promise<void> {
+  await services.notifier.openSettings?.();
+}
+
+export async function openExactAlarmSettings({ services }: AppContext): Promise<void> {
+  await services.notifier.exactAlarms?.openSettings();
 }

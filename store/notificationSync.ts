@@ -13,7 +13,11 @@ type NotificationId = keyof typeof NOTIFICATION_ROUTES;
 
 type PlannedNotification = { title: string; body: string } & ({ fireAt: Instant } | { dailyTime: TimeOfDay });
 
-function planNotifications({ device, profile, goalPlan }: AppData): Partial<Record<NotificationId, PlannedNotification>> {
+function planNotifications({
+  device,
+  profile,
+  goalPlan,
+}: AppData): Partial<Record<NotificationId, PlannedNotification>> {
   const plan: Partial<Record<NotificationId, PlannedNotification>> = {};
   const getText = (id: NotificationId, name = ""): { title: string; body: string } => ({
     title: i18n.t(`notifications.${id}.title`),
@@ -34,7 +38,8 @@ async function applyNotification(notifier: Notifier, id: string, planned: Planne
   if (!planned) return notifier.cancel(id);
   if ("dailyTime" in planned) return notifier.scheduleDaily(id, planned.dailyTime, planned.title, planned.body);
   // A past notification was delivered, or is a late inexact alarm. It is neither repeated nor cancelled.
-  if (Date.parse(planned.fireAt) > Date.now()) return notifier.schedule(id, new Date(planned.fireAt), planned.title, planned.body);
+  if (Date.parse(planned.fireAt) > Date.now())
+    return notifier.schedule(id, new Date(planned.fireAt), planned.title, planned.body);
 }
 
 /** Keeps the scheduled notifications equal to those that the stored data calls for. */

@@ -14,7 +14,15 @@ export async function completeOnboarding(context: AppContext, input: OnboardingI
   const { mode, startAt, dailyTarget } = parsePeriodPlan(input, now);
   const id = await generateId(getDatabase(context));
   return restoreBackup(context, {
-    profile: { id, currency, theme: "system", remindersOn: false, reminderTime: DEFAULT_REMINDER_TIME, quitReason: null, createdAt: now },
+    profile: {
+      id,
+      currency,
+      theme: "system",
+      remindersOn: false,
+      reminderTime: DEFAULT_REMINDER_TIME,
+      quitReason: null,
+      createdAt: now,
+    },
     trackingPeriods: [{ id, mode, startAt, startDate: toLocalDate(startAt), endDate: null }],
     profileRevisions: [{ effectiveDate: toLocalDate(startAt < now ? startAt : now), ...habit, dailyTarget }],
     cigaretteLogs: [],

@@ -16,5 +16,7 @@ export async function savePreferences(context: AppContext, preferences: Partial<
 }
 
 export function dismissSlipRun(context: AppContext): Promise<AppData> {
-  return commitPatch(context, ({ data }) => ({ device: { ...data.device, dismissedSlipRunDate: findSlipRunStart(data.summary) } }));
+  return commitPatch(context, ({ data }) => ({
+    device: { ...data.device, dismissedSlipRunDate: findSlipRunStart(data.summary) },
+  }));
 }

@@ -1,13 +1,11 @@
-import { getCurrencyDigits } from "@/constants/currencies";
 import { generateId } from "@/db/generateId";
 import { multiplyLogPrices, repriceLogs } from "@/db/logQueries";
 import { loadDayTotals } from "@/db/userData";
+import { convertGoalTarget, parseConversion, type ConversionInput } from "@/domain/currencyConversion";
 import { reopenUnfundedGoals } from "@/domain/goals";
-import { parseConversionRate } from "@/domain/inputs";
-import { filterReadyChecks } from "@/domain/milestones";
-import { toMinorUnits } from "@/domain/money";
+import { filterReadyChecks, getMinutesSinceQuit } from "@/domain/milestones";
 import { getQuitAt } from "@/domain/periods";
-import { applyProfileChange, checkConversion, isCorrection, type ProfileChange } from "@/domain/profileChange";
+import { applyProfileChange, isCorrection, type ProfileChange } from "@/domain/profileChange";
 import { summarizeHistory } from "@/domain/summary";
 import type { Summary } from "@/types/history";
 import type { AppContext, AppData } from "./appContext";
@@ -32,25 +30,29 @@ export function changeProfile(context: AppContext, change: ProfileChange): Promi
     const answersAbsence = change.type === "newPeriod" && change.relapseDate !== undefined;
     return {
       history,
-      goals: isCorrection(change, today) && summary.saved < data.summary.saved ? reopenUnfundedGoals(data.goals, summary) : data.goals,
-      milestoneChecks: isNewQuitDate ? filterReadyChecks(quitAt, data.milestoneChecks, Date.parse(now)) : data.milestoneChecks,
+      goals:
+        isCorrection(change, today) && summary.saved < data.summary.saved
+          ? reopenUnfundedGoals(data.goals, summary)
+          : data.goals,
+      milestoneChecks: isNewQuitDate
+        ? filterReadyChecks(getMinutesSinceQuit(history.periods, Date.parse(now)), data.milestoneChecks)
+        : data.milestoneChecks,
       device: answersAbsence ? { ...data.device, ...NO_ABSENCE } : data.device,
     };
   });
 }
 
 /** Multiplies every stored amount by the rate. Prices stay unrounded, so that Saved and Spent convert exactly. */
-export function convertCurrency(context: AppContext, currency: string, rateText: string): Promise<AppData> {
+export function convertCurrency(context: AppContext, input: ConversionInput): Promise<AppData> {
   return commitPatch(context, async ({ transaction, data: { profile, history, goals } }) => {
-    const rate = parseConversionRate(rateText, currency);
-    checkConversion(history, goals, currency, rate);
+    const { currency } = input;
+    const rate = parseConversion(input, history, goals);
     await multiplyLogPrices(transaction, rate);
     const revisions = history.revisions.map((revision) => ({ ...revision, packPrice: revision.packPrice * rate }));
-    const convertTarget = (target: number): number => Math.max(1, toMinorUnits(target * rate, currency)) / 10 ** getCurrencyDigits(currency);
     return {
       profile: { ...profile, currency },
       history: { ...history, currency, revisions, dayTotals: await loadDayTotals(transaction) },
-      goals: goals.map((goal) => ({ ...goal, target: convertTarget(goal.target) })),
+      goals: goals.map((goal) => ({ ...goal, target: convertGoalTarget(goal.target, rate, currency) })),
     };
   });
 }

@@ -1,13 +1,23 @@
 import { generateId } from "@/db/generateId";
 import { RuleError } from "@/domain/errors";
 import { parseReflectionDraft } from "@/domain/inputs";
-import { countCompletedActivities, EMPTY_SHIELD_PROGRESS, findShieldAttempt, SHIELD_ACTIVITY_COUNT, type ShieldProgress } from "@/domain/shield";
+import {
+  countCompletedActivities,
+  EMPTY_SHIELD_PROGRESS,
+  findShieldAttempt,
+  SHIELD_ACTIVITY_COUNT,
+  type ShieldProgress,
+} from "@/domain/shield";
 import type { LocalDate, ShieldAttempt } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch } from "./commit";
 
 /** Records progress on the shield for `slipDate`, and completes it once all activities are done. */
-export function saveShieldProgress(context: AppContext, slipDate: LocalDate, progress: Partial<ShieldProgress>): Promise<AppData> {
+export function saveShieldProgress(
+  context: AppContext,
+  slipDate: LocalDate,
+  progress: Partial<ShieldProgress>
+): Promise<AppData> {
   return commitPatch(context, async ({ transaction, data: { history, summary }, now, today }) => {
     if (!summary.shieldableDates.includes(slipDate)) throw new RuleError("shieldUnavailable");
     const existing = findShieldAttempt(history.shieldAttempts, slipDate);

@@ -7,7 +7,11 @@ export type WidgetCommand = "log" | "smokeFree";
 export type RedemptionResult = "written" | "invalidToken" | "dayHasLogs";
 
 /** Runs `command` if `token` is the stored one, and replaces that token in the same transaction. */
-export async function redeemWidgetToken(context: AppContext, command: WidgetCommand, token: string): Promise<RedemptionResult> {
+export async function redeemWidgetToken(
+  context: AppContext,
+  command: WidgetCommand,
+  token: string
+): Promise<RedemptionResult> {
   let result: RedemptionResult = "invalidToken";
   await commitPatch(context, async (scope) => {
     if (token !== scope.data.device.widgetToken) return {};
@@ -15,7 +19,10 @@ export async function redeemWidgetToken(context: AppContext, command: WidgetComm
     // A refused mark still uses the token, so that a replay cannot mark a later date.
     result = command === "smokeFree" && scope.data.summary.today.hasSmoked ? "dayHasLogs" : "written";
     if (result === "dayHasLogs") return { device };
-    const patch = command === "log" ? await writeLog(scope, { dateTime: null, trigger: null, note: "" }) : writeDayMark(scope, true);
+    const patch =
+      command === "log"
+        ? await writeLog(scope, { dateTime: null, trigger: null, note: "" })
+        : writeDayMark(scope, true);
     return { ...patch, device };
   });
   return result;

@@ -7,7 +7,12 @@ import type { AppContext, AppData } from "./appContext";
 
 function toSnapshot({ summary, device, history }: AppData): WidgetSnapshot {
   const { date, count } = summary.today;
-  return buildWidgetSnapshot({ date, count, token: device.widgetToken, isQuitting: getQuitAt(history.periods) !== null });
+  return buildWidgetSnapshot({
+    date,
+    count,
+    token: device.widgetToken,
+    isQuitting: getQuitAt(history.periods) !== null,
+  });
 }
 
 /** Publishes one snapshot after loading and after each write, foreground and erase. */

@@ -31,5 +31,5 @@ export interface Backup {
 
 export type BackupCollection = Exclude<keyof Backup, "profile">;
 
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
+/** Receives the completed percentage as an integer. */
+export type ProgressListener = (percent: number) => void;

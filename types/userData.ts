@@ -1,5 +1,14 @@
 import type { History } from "./history";
-import type { CigaretteLog, CopingPlan, CravingEvent, DeviceState, MilestoneCheck, Profile, SavingsGoal, TipState } from "./model";
+import type {
+  CigaretteLog,
+  CopingPlan,
+  CravingEvent,
+  DeviceState,
+  MilestoneCheck,
+  Profile,
+  SavingsGoal,
+  TipState,
+} from "./model";
 
 /** The stored data that is kept in memory. Logs and cravings stay in the database, apart from the two rows here. */
 export interface UserData {
