@@ -1,1 +1,14 @@
+export { backup } from "./backup";
+export { common, modes, notifications, triggers } from "./common";
+export { cravings, followUp, plan } from "./cravings";
+export { errors, startup } from "./errors";
+export { celebration, goals, ledger } from "./goals";
+export { help, support } from "./help";
+export { day, home } from "./home";
+export { log, smokeFree } from "./log";
+export { fields, onboarding } from "./onboarding";
+export { recovery, stats } from "./progress";
+export { profile, settings } from "./settings";
+export { shield } from "./shield";
+export { sos } from "./sos";
 export { widgets } from "./widgets";

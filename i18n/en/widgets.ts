@@ -1,1 +1,5 @@
-export const widgets = {} as const;
+export const widgets = {
+  countLabel: "{{cigarettes}} on {{date}}",
+  smokeFree: "Smoke-free today",
+  sos: "SOS",
+} as const;

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, View } from "react-native";
+import type { ActionState } from "@/hooks/useAction";
+import { Button } from "./Button";
+import { ErrorMessage } from "./ErrorMessage";
+import { Row } from "./Flex";
+import { useStyles } from "./Overlay.styles";
+import { Text } from "./Text";
+
+interface DialogProps {
+  title: string;
+  body?: string;
+  children?: ReactNode;
+  confirmLabel: string;
+  onConfirm(): void;
+  cancelLabel?: string;
+  /** Omit it for a dialog that only informs. */
+  onCancel?: () => void;
+  isDestructive?: boolean;
+  /** The action that `onConfirm` runs. The dialog cannot be dismissed while it is pending. */
+  action?: ActionState;
+}
+
+/** Shown while it is mounted. */
+export function Dialog({
+  title,
+  body,
+  children,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  onCancel,
+  isDestructive,
+  action,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isBusy = action?.status === "pending";
+  const dismissDialog = (): void => {
+    if (!isBusy) (onCancel ?? onConfirm)();
+  };
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissDialog}>
+      <View style={styles.scrim} />
+      <View style={[styles.column, styles.dialogPosition]}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
+          <Text variant="heading" headingLevel={2}>
+            {title}
+          </Text>
+          {body && <Text color="onSurfaceVariant">{body}</Text>}
+          {children}
+          <ErrorMessage message={action?.error} />
+          <Row wrap>
+            {onCancel && (
+              <Button
+                grow
+                variant="secondary"
+                label={cancelLabel ?? t("common.cancel")}
+                disabled={isBusy}
+                onPress={onCancel}
+                testID="dialog-cancel"
+              />
+            )}
+            <Button
+              grow
+              variant={isDestructive ? "destructive" : "primary"}
+              label={confirmLabel}
+              disabled={isBusy}
+              onPress={onConfirm}
+              testID="dialog-confirm"
+            />
+          </Row>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { title, body, confirm, cancel } = t("common.discard", { returnObjects: true });
+  return <Dialog isDestructive title={title} body={body} confirmLabel={confirm} cancelLabel={cancel} {...props} />;
+}

@@ -1,0 +1,108 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type FlatListProps,
+  type GestureResponderHandlers,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTheme } from "@/hooks/useTheme";
+import { IconButton } from "./Button";
+import { Column, Row } from "./Flex";
+import { useStyles } from "./Screen.styles";
+import { Text } from "./Text";
+
+export interface ScreenProps {
+  title: string;
+  /** Shows a back button. */
+  onBack?: () => void;
+  headerAction?: ReactNode;
+  headerGestures?: GestureResponderHandlers;
+  /** Actions that stay in thumb reach and above the keyboard. */
+  footer?: ReactNode;
+  /** Below a tab, the tab bar covers the bottom inset. A modal is not the page's main landmark. */
+  placement?: "tab" | "modal";
+  children: ReactNode;
+}
+
+/** A screen whose `children` scroll by themselves. */
+export function ScreenFrame({
+  title,
+  onBack,
+  headerAction,
+  headerGestures,
+  footer,
+  placement,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = placement === "tab";
+  return (
+    <View
+      role={placement === "modal" ? undefined : "main"}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
+    >
+      <LinearGradient colors={[colors.headerGradient, colors.background]} style={styles.gradient} />
+      <KeyboardAvoidingView behavior="padding" enabled={!isTab} style={styles.fill}>
+        <Row spread wrap style={styles.header} {...headerGestures}>
+          <Row gap="md" style={styles.title}>
+            {onBack && <IconButton round icon="arrowLeft" label={t("common.back")} onPress={onBack} />}
+            <Text variant="heading" headingLevel={1}>
+              {title}
+            </Text>
+          </Row>
+          {headerAction}
+        </Row>
+        {children}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Lets a keyboard scroll a region that has no focusable child. */
+const SCROLL_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
+
+export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={SCROLL_TAB_INDEX}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ScreenList<Item>(props: FlatListProps<Item>): ReactNode {
+  return (
+    <FlatList
+      tabIndex={SCROLL_TAB_INDEX}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      contentContainerStyle={useStyles().listContent}
+      {...props}
+    />
+  );
+}
+
+export function Screen({ children, ...props }: ScreenProps): ReactNode {
+  return (
+    <ScreenFrame {...props}>
+      <ScreenScroll>{children}</ScreenScroll>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useEffect, useState, type ReactNode } from "react";
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { goBack } from "@/hooks/navigation";
+import type { ActionState } from "@/hooks/useAction";
+import { Button } from "../Button";
+import { DiscardDialog } from "../Dialog";
+import { ErrorMessage } from "../ErrorMessage";
+import { Column } from "../Flex";
+import { Screen } from "../Screen";
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** The screen closes when this action succeeds. */
+  action: ActionState;
+  canSave?: boolean;
+  onSave(values: Values): void;
+  children: ReactNode;
+}
+
+/** A full-screen form with Save in its footer. Leaving with unsaved changes asks first. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  form,
+  action,
+  canSave = true,
+  onSave,
+  children,
+}: FormScreenProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isValid } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSaved = action.status === "succeeded";
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
+  const footer = (
+    <>
+      <ErrorMessage message={action.error} />
+      <Button
+        label={t("common.save")}
+        disabled={!isValid || !canSave}
+        onPress={form.handleSubmit((values) => onSave(values))}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} onBack={goBack} footer={footer}>
+      <FormProvider {...form}>
+        <Column gap="lg">{children}</Column>
+      </FormProvider>
+      {blockedAction && (
+        <DiscardDialog onConfirm={() => navigation.dispatch(blockedAction)} onCancel={() => setBlockedAction(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export { DateTimeInputs } from "./DateTimeInputs";
+export { Field } from "./Field";
+export { FormScreen } from "./FormScreen";
+export { PickerButton } from "./PickerButton";
+export { TemporalInput } from "./TemporalInput";
+export { TextField } from "./TextField";

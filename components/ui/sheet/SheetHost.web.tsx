@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+import type { SheetHostProps } from "./sheetContext";
+
+// BottomSheetTextInput throws on blur in a browser.
+export { TextInput as SheetTextInput } from "react-native";
+
+/** The web Modal supplies the dialog role, the focus trap, focus return and Escape. */
+export function SheetHost({ title, onRequestClose, children }: SheetHostProps): ReactNode {
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onRequestClose}>
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,11 @@
+import { createContext, type ComponentType, type ReactNode } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+export interface SheetHostProps {
+  title: string;
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
+/** Inside a sheet, text fields use the input that keeps the sheet above the keyboard. */
+export const TextInputContext = createContext<{ Input: ComponentType<TextInputProps> }>({ Input: TextInput });

@@ -1,0 +1,25 @@
+import { RuleError } from "@/domain/errors";
+import { i18n } from "@/i18n";
+import { formatNumber } from "@/i18n/format";
+
+export type FallbackError = "writeFailed" | "fileUnreadable" | "exportFailed" | "linkFailed";
+
+/** Returns the user's message for `error`. `fallback` covers everything other than a `RuleError`. */
+export function describeError(error: unknown, fallback: FallbackError = "writeFailed"): string {
+  if (!(error instanceof RuleError)) return i18n.t(`errors.${fallback}`);
+  const values = Object.entries(error.values).map(([name, value]) => [
+    name,
+    typeof value === "number" ? formatNumber(value) : value,
+  ]);
+  return i18n.t(`errors.${error.code}`, { replace: Object.fromEntries(values), defaultValue: error.code });
+}
+
+export type ParseResult<Value> = { value: Value; error: null } | { value: null; error: string };
+
+export function tryParse<Value>(parse: () => Value): ParseResult<Value> {
+  try {
+    return { value: parse(), error: null };
+  } catch (error) {
+    return { value: null, error: describeError(error) };
+  }
+}

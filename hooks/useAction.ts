@@ -1,0 +1,53 @@
+import { useCallback, useRef, useState } from "react";
+import type { AppContext } from "@/store/appContext";
+import { describeError, type FallbackError } from "./describeError";
+import { useAppContext } from "./useAppState";
+
+interface ActionOptions {
+  /**
+   * What a call does while another is pending. "ignore" drops it, "once" also drops every call after a success,
+   * and "queue" runs it next.
+   */
+  repeat?: "ignore" | "once" | "queue";
+  fallbackError?: FallbackError;
+}
+
+export interface ActionState {
+  status: "idle" | "pending" | "succeeded" | "failed";
+  error: string | null;
+}
+
+export interface Action<Arguments extends unknown[], Result> extends ActionState {
+  /** Never rejects. Resolves to null when the call fails or is dropped. */
+  run(...args: Arguments): Promise<{ value: Result } | null>;
+}
+
+/** Binds a store action to the app's context and tracks its outcome for the screen. */
+export function useAction<Arguments extends unknown[], Result>(
+  action: (context: AppContext, ...args: Arguments) => Promise<Result>,
+  { repeat = "ignore", fallbackError }: ActionOptions = {}
+): Action<Arguments, Result> {
+  const context = useAppContext();
+  const isLocked = useRef(false);
+  const [state, setState] = useState<ActionState>({ status: "idle", error: null });
+
+  const run = useCallback(
+    async (...args: Arguments) => {
+      if (isLocked.current) return null;
+      isLocked.current = repeat !== "queue";
+      setState({ status: "pending", error: null });
+      try {
+        const value = await action(context, ...args);
+        isLocked.current = repeat === "once";
+        setState({ status: "succeeded", error: null });
+        return { value };
+      } catch (error) {
+        isLocked.current = false;
+        setState({ status: "failed", error: describeError(error, fallbackError) });
+        return null;
+      }
+    },
+    [action, context, repeat, fallbackError]
+  );
+  return { ...state, run };
+}

@@ -1,0 +1,33 @@
+export const stats = {
+  title: "Stats",
+  emptyTitle: "No patterns yet",
+  empty: "Log a cigarette or a craving to see patterns.",
+  perDay: "Cigarettes per day",
+  range: "Chart range",
+  dailySummary: "{{cigarettes}} in the last {{dayCount}} days. The most in one day was {{max}}.",
+  targetLegend: "The dashed line is your daily target, now {{target}}.",
+  pastTargetLegend: "The dashed line is the daily target you had then.",
+  showValues: "Show each day",
+  hideValues: "Hide each day",
+  perWeek: "Money spent per week",
+  weekHint: "By the date each week starts.",
+  logTriggers: "Top triggers",
+  logTriggersBasis: "Of the cigarettes you gave a trigger.",
+  logTriggersEmpty: "Pick a trigger when you log, and the most common ones appear here.",
+  cravingTriggers: "Craving triggers",
+  cravingTriggersBasis: "Of the cravings you gave a trigger.",
+  cravingCount_one: "{{count}} craving so far",
+  cravingCount_other: "{{count}} cravings so far",
+  triggerValue: "{{amount}} · {{percent}}%",
+} as const;
+
+export const recovery = {
+  title: "Recovery",
+  intro: "Typical changes after a last cigarette. Your own timing may differ.",
+  inactive: "Starts from your quit date.",
+  reached: "{{count}} of {{total}} reached",
+  status: { locked: "Locked", ready: "Ready", checked: "Checked" },
+  unlocksIn: "In {{duration}}",
+  check: "Tap to check off",
+  footnote: "Risk figures are averages, compared with people who keep smoking.",
+} as const;
