@@ -1,0 +1,1 @@
+export { CravingHistoryScreen as default } from "@/components/cravings/CravingHistoryScreen";

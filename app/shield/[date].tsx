@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { ShieldScreen } from "@/components/shield/ShieldScreen";
+
+export default function Shield(): ReactNode {
+  return <ShieldScreen slipDate={useLocalSearchParams<{ date: string }>().date} />;
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ErrorMessage, ListRow } from "@/components/ui";
+import { useAction } from "@/hooks/useAction";
+import { pickBackup } from "@/store/backupActions";
+import type { Backup } from "@/types/backup";
+import { RestoreDialog } from "./RestoreDialog";
+
+export function RestoreRow(): ReactNode {
+  const { t } = useTranslation();
+  // Not every browser reports a cancelled picker, so a pending pick must not block the next one.
+  const pick = useAction(pickBackup, { repeat: "queue", fallbackError: "fileUnreadable" });
+  const [isReading, setIsReading] = useState(false);
+  const [backup, setBackup] = useState<Backup | null>(null);
+
+  const chooseFile = async (): Promise<void> => {
+    const result = await pick.run(() => setIsReading(true));
+    setIsReading(false);
+    setBackup(result?.value ?? null);
+  };
+
+  return (
+    <>
+      <ListRow
+        icon="download"
+        title={t("backup.restore")}
+        detail={t(isReading ? "backup.reading" : "backup.restoreHint")}
+        testID="backup-restore"
+        onPress={chooseFile}
+      />
+      <ErrorMessage message={pick.error && `${pick.error} ${t("backup.unchanged")}`} testID="backup-error" />
+      {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
+    </>
+  );
+}

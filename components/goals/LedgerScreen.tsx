@@ -1,0 +1,42 @@
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, EmptyState, ScreenFrame, ScreenList, Text } from "@/components/ui";
+import { buildLedger, type LedgerEntry, type LedgerMonth } from "@/domain/ledger";
+import { goBack } from "@/hooks/navigation";
+import { useAppData } from "@/hooks/useAppState";
+import { formatMoney } from "@/i18n/format";
+import { LedgerEntryRow, LedgerMonthRow } from "./LedgerRows";
+
+type LedgerItem = LedgerMonth | LedgerEntry;
+
+function getItemKey(item: LedgerItem): string {
+  return "month" in item ? item.month : `${item.day.date}-${item.kind}`;
+}
+
+export function LedgerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const summary = useAppData((data) => data.summary);
+  const items = useMemo(
+    () => buildLedger(summary).flatMap((month): LedgerItem[] => [month, ...month.entries]),
+    [summary]
+  );
+  const header =
+    items.length === 0 ? (
+      <EmptyState icon="coins" title={t("ledger.emptyTitle")} body={t("ledger.emptyBody")} />
+    ) : (
+      <Card gap="none">
+        <Text variant="label">{t("ledger.total")}</Text>
+        <Text variant="figure">{formatMoney(summary.saved, summary.currency)}</Text>
+      </Card>
+    );
+  return (
+    <ScreenFrame title={t("ledger.title")} onBack={goBack}>
+      <ScreenList
+        data={items}
+        keyExtractor={getItemKey}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => ("month" in item ? <LedgerMonthRow month={item} /> : <LedgerEntryRow entry={item} />)}
+      />
+    </ScreenFrame>
+  );
+}

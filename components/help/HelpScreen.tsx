@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Screen, Text } from "@/components/ui";
+import { goBack } from "@/hooks/navigation";
+import { QuitlineList } from "./QuitlineList";
+
+export function HelpScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("help.title")} onBack={goBack}>
+      <Card gap="xs">
+        <Text variant="title" headingLevel={2}>
+          {t("help.quitlines")}
+        </Text>
+        <QuitlineList />
+      </Card>
+      {Object.values(t("help.topics", { returnObjects: true })).map(({ title, body }) => (
+        <Card key={title} gap="xs">
+          <Text variant="title" headingLevel={2}>
+            {title}
+          </Text>
+          <Text color="onSurfaceVariant">{body}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

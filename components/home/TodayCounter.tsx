@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Column, ErrorMessage, IconButton, Row, Text } from "@/components/ui";
+import { getDayTarget } from "@/domain/dayStatus";
+import { getLatestTarget } from "@/domain/revisions";
+import { useAction } from "@/hooks/useAction";
+import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { formatDate, formatTime } from "@/i18n/format";
+import { undoLastLog } from "@/store/logActions";
+import { showToast } from "@/store/overlayActions";
+
+export function TodayCounter(): ReactNode {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const today = useAppData((data) => data.summary.today);
+  const canUndo = useAppData((data) => data.undoableLog !== null);
+  const nextTarget = useAppData((data) => getLatestTarget(data.history.revisions));
+  const undo = useAction(undoLastLog);
+  const target = getDayTarget(today);
+  const mode = today.period?.mode;
+
+  const undoLog = async (): Promise<void> => {
+    const log = (await undo.run())?.value;
+    if (log) showToast(context, t("home.undone", { date: formatDate(log.localDate), time: formatTime(log.at) }));
+  };
+
+  return (
+    <>
+      <Row>
+        <Column gap="none" fill>
+          <Text variant="strong">
+            <Text variant={mode === "quit" ? "strong" : "heading"} testID="today-count">
+              {today.count}
+            </Text>{" "}
+            {target === null ? t("home.todayCount", { count: today.count }) : t("home.todayOfTarget", { target })}
+          </Text>
+          {mode === "reduce" && nextTarget !== null && nextTarget !== target && (
+            <Text variant="caption">{t("home.targetTomorrow", { target: nextTarget })}</Text>
+          )}
+        </Column>
+        <IconButton icon="undo" label={t("home.undo")} testID="log-undo" disabled={!canUndo} onPress={undoLog} />
+        <IconButton
+          icon="plus"
+          variant={mode === "quit" ? "secondary" : "primary"}
+          label={t("log.title")}
+          testID="log-open"
+          onPress={() => router.navigate("/log")}
+        />
+      </Row>
+      <ErrorMessage message={undo.error} />
+    </>
+  );
+}

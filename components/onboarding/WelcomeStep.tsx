@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet } from "react-native";
+import { RestoreRow } from "@/components/backup/RestoreRow";
+import { MODE_ICONS } from "@/components/profile/modeIcons";
+import { Card, Column, ListRow, Screen, Text } from "@/components/ui";
+import { Spacing } from "@/constants/layout";
+import { MODES, type Mode } from "@/types/model";
+
+const styles = StyleSheet.create({
+  hero: { paddingVertical: Spacing.lg },
+  logo: { width: 88, height: 88 },
+  restore: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.sm },
+});
+
+export function WelcomeStep({ onSelect }: { onSelect(mode: Mode): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("common.appName")}>
+      <Column centered style={styles.hero}>
+        <Image source={require("@/assets/logo.png")} aria-hidden style={styles.logo} />
+        <Text variant="figure" centered>
+          {t("onboarding.tagline")}
+        </Text>
+        <Text color="onSurfaceVariant" centered>
+          {t("onboarding.privacy")}
+        </Text>
+      </Column>
+      <Column gap="none">
+        <Text variant="title" headingLevel={2}>
+          {t("onboarding.question")}
+        </Text>
+        <Text variant="caption">{t("onboarding.changeLater")}</Text>
+      </Column>
+      {MODES.map((mode) => (
+        <Card key={mode} list>
+          <ListRow
+            icon={MODE_ICONS[mode]}
+            title={t(`modes.${mode}.title`)}
+            detail={t(`modes.${mode}.body`)}
+            onPress={() => onSelect(mode)}
+          />
+        </Card>
+      ))}
+      <Column gap="none" style={styles.restore}>
+        <RestoreRow />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/ui";
+import { FormScreen, TextField } from "@/components/ui/form";
+import { toMinorUnits } from "@/domain/money";
+import { parseConversion, type ConversionInput } from "@/domain/currencyConversion";
+import { getSavedAmount } from "@/domain/savings";
+import { tryParse } from "@/hooks/describeError";
+import { useAction } from "@/hooks/useAction";
+import { useAppData } from "@/hooks/useAppState";
+import { formatMoney } from "@/i18n/format";
+import { convertCurrency } from "@/store/profileActions";
+import { ChangeDialog } from "./ChangeDialog";
+import { CurrencyField } from "./CurrencyField";
+
+export function CurrencyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { history, goals, summary } = useAppData((data) => data);
+  const convert = useAction(convertCurrency, { repeat: "once" });
+  const [isConfirming, setIsConfirming] = useState(false);
+  const form = useForm<ConversionInput>({ mode: "all", defaultValues: { currency: summary.currency, rate: "" } });
+  const [currency, rateText] = useWatch({ control: form.control, name: ["currency", "rate"] });
+  const rate = tryParse(() => parseConversion({ currency, rate: rateText }, history, goals)).value;
+  const formatPackPrice = (code: string, factor: number): string =>
+    formatMoney(toMinorUnits(summary.today.revision.packPrice * factor, code), code);
+  const isChanged = currency !== summary.currency;
+
+  return (
+    <FormScreen
+      title={t("fields.currency")}
+      form={form}
+      action={convert}
+      canSave={isChanged}
+      onSave={() => setIsConfirming(true)}
+    >
+      <CurrencyField dependentName="rate" />
+      {isChanged && (
+        <>
+          <Text color="onSurfaceVariant">{t("profile.conversionHint")}</Text>
+          <TextField<ConversionInput>
+            name="rate"
+            label={t("profile.conversionRate", { from: summary.currency, to: currency })}
+            hint={
+              rate === null
+                ? null
+                : t("profile.conversionEcho", {
+                    before: formatPackPrice(summary.currency, 1),
+                    after: formatPackPrice(currency, rate),
+                  })
+            }
+            inputMode="decimal"
+            parse={(_, values) => parseConversion(values, history, goals)}
+          />
+        </>
+      )}
+      {isConfirming && rate !== null && (
+        <ChangeDialog
+          after={{ ...summary, currency, saved: toMinorUnits(getSavedAmount(summary.today) * rate, currency) }}
+          action={convert}
+          onConfirm={() => convert.run(form.getValues())}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { RadioList, Row } from "@/components/ui";
+import { Field, TemporalInput } from "@/components/ui/form";
+import { getNow } from "@/domain/calendar";
+import { toDateTimeInput } from "@/domain/inputs";
+import { getQuitAt } from "@/domain/periods";
+import {
+  getDefaultRelapseDate,
+  parseNewQuitTime,
+  parseQuitDateChange,
+  parseRelapseDate,
+  QUIT_DATE_INTENTS,
+  type QuitDateInput,
+} from "@/domain/quitDateChange";
+import { useAppData, useToday } from "@/hooks/useAppState";
+import { useParsedField } from "@/hooks/useParsedField";
+import type { Instant } from "@/types/model";
+import { ModeScreen } from "./ModeScreen";
+import { ProfileChangeScreen } from "./ProfileChangeScreen";
+import { QuitDateField } from "./QuitDateField";
+
+function RelapseDateField(): ReactNode {
+  const { t } = useTranslation();
+  const history = useAppData((data) => data.history);
+  const { value, onChange, error } = useParsedField<QuitDateInput, "relapseDate">(
+    "relapseDate",
+    (_, values) => parseRelapseDate(values, history, getNow()),
+    ["quitDateTime"]
+  );
+  return (
+    <Field label={t("profile.relapseDate")} hint={t("profile.relapseDateHint")} error={error}>
+      <Row>
+        <TemporalInput mode="date" label={t("profile.relapseDate")} value={value} onChange={onChange} />
+      </Row>
+    </Field>
+  );
+}
+
+function QuitDateForm({
+  quitAt,
+  initialIntent,
+}: {
+  quitAt: Instant;
+  initialIntent: QuitDateInput["intent"];
+}): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const history = useAppData((data) => data.history);
+  const getDefaults = (intent: QuitDateInput["intent"]): QuitDateInput => ({
+    intent,
+    relapseDate: getDefaultRelapseDate(history, today),
+    quitDateTime: intent === "correction" ? toDateTimeInput(quitAt) : null,
+  });
+  const form = useForm<QuitDateInput>({ mode: "all", defaultValues: getDefaults(initialIntent) });
+  const intent = useController({ control: form.control, name: "intent" }).field.value;
+
+  return (
+    <ProfileChangeScreen
+      title={t("fields.quitDate")}
+      form={form}
+      buildChange={(values) => parseQuitDateChange(values, history, getNow())}
+    >
+      <RadioList
+        label={t("profile.quitDateChange")}
+        value={intent}
+        onSelect={(nextIntent) => form.reset(getDefaults(nextIntent))}
+        options={QUIT_DATE_INTENTS.map((value) => ({
+          value,
+          label: t(`profile.quitDateChanges.${value}.title`),
+          detail: t(`profile.quitDateChanges.${value}.body`),
+        }))}
+      />
+      {intent === "newAttempt" && <RelapseDateField />}
+      <QuitDateField<QuitDateInput>
+        key={intent}
+        label={t(intent === "newAttempt" ? "profile.newQuitDate" : "fields.quitDate")}
+        parse={(values) => parseNewQuitTime(values, history, getNow())}
+      />
+    </ProfileChangeScreen>
+  );
+}
+
+export function QuitDateScreen({ intent }: { intent?: string }): ReactNode {
+  const [quitAt] = useState(useAppData((data) => getQuitAt(data.history.periods)));
+  if (!quitAt) return <ModeScreen initialMode="quit" answersAbsence={false} />;
+  return <QuitDateForm quitAt={quitAt} initialIntent={intent === "newAttempt" ? intent : "correction"} />;
+}

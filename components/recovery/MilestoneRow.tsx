@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge, Card, ErrorMessage, Row, Text, Touchable, type BadgeProps } from "@/components/ui";
+import type { MilestoneStatus } from "@/domain/milestones";
+import { useAction } from "@/hooks/useAction";
+import { setMilestoneChecked } from "@/store/milestoneActions";
+import type { Milestone } from "@/types/content";
+import { useStyles } from "./MilestoneRow.styles";
+
+const STATUS_APPEARANCE: Record<MilestoneStatus, Omit<BadgeProps, "label">> = {
+  locked: { icon: "lock", tone: "neutral" },
+  ready: { icon: "circleDot", tone: "info" },
+  checked: { icon: "circleCheck", tone: "primary" },
+};
+
+interface MilestoneRowProps {
+  milestone: Milestone;
+  status: MilestoneStatus;
+  /** The formatted time until a locked milestone is Ready. */
+  wait: string | null;
+}
+
+export const MilestoneRow = memo(function MilestoneRow({ milestone, status, wait }: MilestoneRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const check = useAction(setMilestoneChecked);
+  const isLocked = status === "locked";
+  const card = (
+    <Card gap="xs" style={isLocked && styles.lockedCard}>
+      <Row spread wrap>
+        <Text variant="label" color={isLocked ? "onSurfaceVariant" : "primary"}>
+          {milestone.offsetLabel}
+        </Text>
+        <Badge {...STATUS_APPEARANCE[status]} label={t(`recovery.status.${status}`)} />
+      </Row>
+      <Text variant="strong" color={isLocked ? "onSurfaceVariant" : "onSurface"}>
+        {milestone.title}
+      </Text>
+      <Text variant="caption">{milestone.body}</Text>
+      {wait && <Text variant="label">{t("recovery.unlocksIn", { duration: wait })}</Text>}
+      {status === "ready" && (
+        <Text variant="label" color="info">
+          {t("recovery.check")}
+        </Text>
+      )}
+    </Card>
+  );
+  return (
+    <View testID="milestone-row" style={[styles.row, !isLocked && styles.reachedRow]}>
+      <View style={[styles.dot, !isLocked && styles.reachedDot]} />
+      {isLocked ? (
+        card
+      ) : (
+        <Touchable
+          role="checkbox"
+          aria-checked={status === "checked"}
+          onPress={() => check.run(milestone.key, status === "ready")}
+        >
+          {card}
+        </Touchable>
+      )}
+      <ErrorMessage message={check.error} />
+    </View>
+  );
+});
