@@ -38,7 +38,11 @@ module.exports = defineConfig([
         "error",
         {
           paths: [
-            { name: "lucide-react-native", allowTypeImports: true, message: "Import lucide-react-native/icons/<name>." },
+            {
+              name: "lucide-react-native",
+              allowTypeImports: true,
+              message: "Import lucide-react-native/icons/<name>.",
+            },
           ],
         },
       ],

@@ -1,8 +1,21 @@
-const ESM_PACKAGES = ["(jest-)?react-native", "@react-native", "expo", "@expo", "standard-navigation", "lucide-react-native", "@formatjs", "@gorhom"];
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "lucide-react-native",
+  "@formatjs",
+  "@gorhom",
+];
 
 const sharedOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")}))`, "/node_modules/react-native-reanimated/plugin/", "/node_modules/@react-native/babel-preset/"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
 };
 
 /** Runs `*.native.test.*` and `*.<platform>.test.*` under the jest-expo preset of `platform`. */
