@@ -2,12 +2,21 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { describeGoalDistance } from "@/components/goals/goalLabels";
-import { Card, ListRow } from "@/components/ui";
+import { Card, CardLink, Icon, Row, Text, type IconName } from "@/components/ui";
 import { isOutcomeSupported } from "@/domain/cravingRecord";
 import { useAppData } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
 import { formatMinutesAndSeconds } from "@/i18n/format";
 import { loadCravingRecord, loadRecentOutcome } from "@/store/queries";
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <Row>
+      <Icon name={icon} color="primary" />
+      <Text variant={icon === "award" ? "strong" : "caption"}>{text}</Text>
+    </Row>
+  );
+}
 
 /** The user's recent record and the active goal, leading to the full craving history. */
 export function RecordCard({ onOpen }: { onOpen?: () => void }): ReactNode {
@@ -15,28 +24,27 @@ export function RecordCard({ onOpen }: { onOpen?: () => void }): ReactNode {
   const outcome = useQuery(loadRecentOutcome).value;
   const duration = useQuery(loadCravingRecord).value?.duration;
   const goalDistance = useAppData((data) => describeGoalDistance(data.goalPlan));
-  const details = [
-    duration &&
-      t("cravings.duration.short", {
-        duration: formatMinutesAndSeconds(duration.medianSeconds),
-        count: duration.sampleCount,
-      }),
-    goalDistance,
-  ].filter(Boolean);
+  // "0 of your last 3" would discourage in the middle of a craving. The history screen still shows it.
+  const showsOutcome = outcome && isOutcomeSupported(outcome) && outcome.resistedCount > 0;
 
   const openHistory = (): void => {
     onOpen?.();
     router.navigate("/cravings");
   };
-  const hasRecord = outcome && isOutcomeSupported(outcome) && outcome.resistedCount > 0;
   return (
-    <Card list>
-      <ListRow
-        icon="award"
-        title={hasRecord ? t("cravings.recent", { ...outcome }) : t("cravings.title")}
-        detail={details.join("\n") || t("cravings.rowHint")}
-        onPress={openHistory}
-      />
+    <Card gap="sm">
+      <Fact icon="award" text={showsOutcome ? t("cravings.recent", { ...outcome }) : t("cravings.encouragement")} />
+      {duration && (
+        <Fact
+          icon="timer"
+          text={t("cravings.duration.short", {
+            duration: formatMinutesAndSeconds(duration.medianSeconds),
+            count: duration.sampleCount,
+          })}
+        />
+      )}
+      {goalDistance && <Fact icon="piggyBank" text={goalDistance} />}
+      <CardLink label={t("cravings.open")} testID="cravings-open" onPress={openHistory} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { TrendChart, type ChartPoint } from "@/components/ui/TrendChart";
 import { countDaysBetween } from "@/domain/calendar";
@@ -8,6 +9,11 @@ import { useAppData } from "@/hooks/useAppState";
 import { formatDate, formatMoney } from "@/i18n/format";
 import type { GoalProps } from "./GoalHeadline";
 import { describeFunding } from "./goalLabels";
+
+/** The share of the width at each end that the first and last date labels can fill. */
+const LABEL_CLEARANCE = 0.35;
+
+const styles = StyleSheet.create({ today: { position: "absolute", width: 60, marginLeft: -30 } });
 
 export function FundingChart({
   plan,
@@ -26,6 +32,7 @@ export function FundingChart({
     countDaysBetween(firstDate, date) / dayCount,
     amount / progress.target,
   ];
+  const todayPosition = countDaysBetween(firstDate, summary.today.date) / dayCount;
   const target = formatMoney(progress.target, summary.currency);
   const sentences = [
     progress.funded > 0
@@ -46,10 +53,20 @@ export function FundingChart({
         />
         <Row spread>
           {[firstDate, lastDate].map((date) => (
-            <Text key={date} variant="caption">
+            <Text key={date} variant="columnLabel" color="onSurfaceVariant">
               {date === summary.today.date ? t("goals.chart.today") : formatDate(date, "short")}
             </Text>
           ))}
+          {todayPosition > LABEL_CLEARANCE && todayPosition < 1 - LABEL_CLEARANCE && (
+            <Text
+              variant="columnLabel"
+              color="primary"
+              centered
+              style={[styles.today, { left: `${100 * todayPosition}%` }]}
+            >
+              {t("goals.chart.today")}
+            </Text>
+          )}
         </Row>
       </Column>
       {showsDescription && <Text color="onSurfaceVariant">{description}</Text>}

@@ -30,9 +30,7 @@ export function GoalsScreen(): ReactNode {
     <ScreenFrame
       placement="tab"
       title={t("goals.title")}
-      headerAction={
-        <Button variant="tonal" icon="plus" label={t("goals.add")} onPress={() => router.navigate("/goal-form")} />
-      }
+      headerAction={<Button icon="plus" label={t("goals.add")} onPress={() => router.navigate("/goal-form")} />}
     >
       <ScreenList
         data={goals}

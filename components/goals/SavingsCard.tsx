@@ -1,24 +1,16 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, Column, Icon, Row, Text, Touchable } from "@/components/ui";
-import { Spacing } from "@/constants/layout";
+import { Badge, Card, CardLink, Column, Row, Text } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
-import { createStylesHook } from "@/hooks/useTheme";
 import { formatMoney, formatMoneyChange } from "@/i18n/format";
-
-const useStyles = createStylesHook((colors) => ({
-  card: { paddingBottom: Spacing.xs },
-  link: { borderTopWidth: 1, borderColor: colors.outline, paddingTop: Spacing.xs },
-}));
 
 export const SavingsCard = memo(function SavingsCard(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { saved, pending, currency } = useAppData((data) => data.summary);
   const { unassigned, basis } = useAppData((data) => data.goalPlan);
   return (
-    <Card gap="sm" style={styles.card}>
+    <Card gap="sm">
       <Row spread wrap>
         <Column gap="none">
           <Text variant="label">{t("goals.savedSoFar")}</Text>
@@ -38,12 +30,7 @@ export const SavingsCard = memo(function SavingsCard(): ReactNode {
         <Text variant="caption">{t("goals.unassigned", { amount: formatMoney(unassigned, currency) })}</Text>
       )}
       {basis === "ifQuitting" && <Text variant="caption">{t("goals.contemplating")}</Text>}
-      <Touchable style={styles.link} testID="ledger-open" onPress={() => router.navigate("/savings")}>
-        <Row spread>
-          <Text variant="label">{t("goals.openLedger")}</Text>
-          <Icon name="chevronRight" />
-        </Row>
-      </Touchable>
+      <CardLink label={t("goals.openLedger")} testID="ledger-open" onPress={() => router.navigate("/savings")} />
     </Card>
   );
 });

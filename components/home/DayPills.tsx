@@ -17,6 +17,7 @@ const PILL_INSET = Spacing.xs / 2;
 const useStyles = createStylesHook((colors) => ({
   // On a narrow phone the row extends into the screen margins to keep each target at full size.
   row: { alignSelf: "center", width: "101%", minWidth: PILL_COUNT * Size.touchTarget },
+  slipToday: { borderColor: colors.warning },
   target: { flex: 1, paddingHorizontal: PILL_INSET },
   pill: {
     alignItems: "center",
@@ -39,14 +40,20 @@ const DayPill = memo(function DayPill({ date, statusKey, isToday }: DayPillProps
   const { colors } = useTheme();
   const styles = useStyles();
   const { icon, tone, label } = getStatusBadge(statusKey);
-  const { foreground, background } = TONES[isToday ? "solid" : tone];
+  const { foreground, background } = TONES[isToday && tone !== "warning" ? "solid" : tone];
   return (
     <Touchable
       aria-label={t("home.dayPill", { date: formatDate(date, "full"), status: label })}
       style={styles.target}
       onPress={() => router.navigate(`/day/${date}`)}
     >
-      <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: colors[background] },
+          isToday && tone === "warning" && styles.slipToday,
+        ]}
+      >
         <Text variant="columnLabel" color={foreground}>
           {formatDatePart(date, "weekday")}
         </Text>

@@ -8,14 +8,14 @@ import { drawTip } from "@/domain/tips";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
 import { saveTipRotation, setTipHelpful } from "@/store/copingActions";
+import type { Trigger } from "@/types/model";
 
 /** Room for four lines, so that the buttons stay in place from one tip to the next. */
 const TIP_TEXT_STYLE = { minHeight: 4 * TypeScale.title.lineHeight };
 
-export function TipPanel(): ReactNode {
+function TipCards({ trigger }: { trigger: Trigger | null }): ReactNode {
   const { t } = useTranslation();
   const tipStates = useAppData((data) => data.tipStates);
-  const trigger = useAppData((data) => data.activeCraving?.trigger ?? null);
   const { run: saveRotation } = useAction(saveTipRotation, { repeat: "queue" });
   const setHelpful = useAction(setTipHelpful);
   // The rotation is local state, so that tips keep working when storage does not.
@@ -85,4 +85,10 @@ export function TipPanel(): ReactNode {
       )}
     </>
   );
+}
+
+/** Choosing a trigger draws a tip for it at once. */
+export function TipPanel(): ReactNode {
+  const trigger = useAppData((data) => data.activeCraving?.trigger ?? null);
+  return <TipCards key={trigger} trigger={trigger} />;
 }

@@ -8,7 +8,8 @@ import { useTheme } from "@/hooks/useTheme";
 import { formatDate, formatDatePart } from "@/i18n/format";
 import type { DayRecord } from "@/types/history";
 
-const HEIGHT = 120;
+const HEIGHT = 128;
+const TOP_PADDING = 8;
 const BAR_WIDTH_RATIO = 0.64;
 
 const styles = StyleSheet.create({ column: { flex: 1 } });
@@ -18,7 +19,7 @@ export function DailyBars({ days, labelsEachBar }: { days: DayRecord[]; labelsEa
   const { colors } = useTheme();
   const maxCount = Math.max(1, ...days.map((day) => Math.max(day.count, getDayTarget(day) ?? 0)));
   const scaleX = (columnCount: number): string => `${(100 * columnCount) / days.length}%`;
-  const scaleY = (count: number): number => 1 + (HEIGHT - 2) * (1 - count / maxCount);
+  const scaleY = (count: number): number => TOP_PADDING + (HEIGHT - TOP_PADDING - 1) * (1 - count / maxCount);
   const label = days.map((day) => `${formatDate(day.date)}: ${describeDayCount(day)}`).join(". ");
 
   return (

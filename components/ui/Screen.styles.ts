@@ -4,7 +4,13 @@ import { createStylesHook } from "@/hooks/useTheme";
 export const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 220 },
-  header: { minHeight: 68, paddingHorizontal: Spacing.lg, paddingTop: Spacing.lg, paddingBottom: Spacing.xs },
+  header: {
+    minHeight: 68,
+    alignContent: "center",
+    paddingHorizontal: Spacing.lg,
+    paddingTop: Spacing.lg,
+    paddingBottom: Spacing.xs,
+  },
   title: { flexShrink: 1 },
   content: { gap: Spacing.md, padding: Spacing.lg, paddingTop: Spacing.sm },
   listContent: { padding: Spacing.lg, paddingTop: Spacing.sm },

@@ -2,6 +2,7 @@ export { Badge, type BadgeProps } from "./Badge";
 export { BelowFold } from "./BelowFold";
 export { Button, IconButton } from "./Button";
 export { Card } from "./Card";
+export { CardLink } from "./CardLink";
 export { ChipGroup } from "./ChipGroup";
 export { Dialog } from "./Dialog";
 export { EmptyState } from "./EmptyState";

@@ -3,7 +3,7 @@ export const backup = {
   exportHint: "One file with everything, notes included. Keep it somewhere private.",
   exporting: "Preparing your backup",
   restore: "Restore from a backup",
-  restoreHint: "Bring your history over from an exported file.",
+  restoreHint: "Bring your history over from a file.",
   reading: "Checking the file…",
   unchanged: "Nothing was changed.",
   restoreTitle: "Restore this backup?",

@@ -29,7 +29,8 @@ export const plan = {
 export const cravings = {
   title: "Craving history",
   recent: "You got through {{resistedCount}} of your last {{answeredCount}}",
-  rowHint: "What your own cravings have been like",
+  encouragement: "Every minute you wait counts",
+  open: "See your craving history",
   emptyTitle: "Your record starts here",
   emptyBody: "A figure appears once 3 cravings support it. You've opened SOS for {{count}} so far.",
   outcome: "{{resistedCount}} of {{answeredCount}}",
@@ -40,7 +41,7 @@ export const cravings = {
   },
   duration: {
     title: "Typical length",
-    short: "Yours typically take {{duration}} ({{count}} cravings).",
+    short: "Your typical craving: {{duration}}, over {{count}} cravings",
     basis:
       "The middle value of {{count}} cravings you got through, from opening SOS to your answer. As a rule of thumb, cravings peak at 3–5 minutes.",
     missing: "Appears once you've got through 3 cravings with SOS.",

@@ -21,7 +21,7 @@ export const goals = {
   ofTarget: "of {{target}}",
   around: "Around",
   estimate: "{{daysLeft}} · around {{date}}",
-  distance: "{{distance}} for {{name}}.",
+  distance: "{{distance}} for {{name}}",
   daysLeft: {
     smokeFree_one: "{{count}} more smoke-free day",
     smokeFree_other: "{{count}} more smoke-free days",

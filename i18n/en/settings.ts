@@ -3,7 +3,7 @@ export const settings = {
   plan: "Your plan",
   mode: "Approach",
   habit: "Cigarettes and price",
-  planHint: "Your reason and if-then plans, shown in SOS",
+  planHint: "Your reason and plans, shown in SOS",
   appearance: "Appearance",
   theme: "Theme",
   themeHint: "System follows your device's light or dark setting.",

@@ -12,7 +12,7 @@ const INPUT_STYLE: CSSProperties = {
   padding: 0,
   border: 0,
   background: "none",
-  font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  font: 'min(1rem, 24px) -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
 export function TemporalInput({ mode, label, value, onChange }: TemporalInputProps): ReactNode {

@@ -76,6 +76,7 @@ export function Sheet({
   const footer = (
     <Column
       gap="sm"
+      testID="sheet-footer"
       style={[styles.sheetFooter, { paddingBottom: insets.bottom + Spacing.lg }]}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
@@ -99,6 +100,9 @@ export function Sheet({
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              // Over-drag adds padding below the sheet, which a browser would scroll into view on focus.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableBlurKeyboardOnGesture
               keyboardBlurBehavior="restore"
               topInset={insets.top + Spacing.lg}

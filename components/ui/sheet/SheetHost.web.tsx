@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
 import type { SheetHostProps } from "./sheetContext";
 
 // BottomSheetTextInput throws on blur in a browser.
@@ -9,6 +9,8 @@ export { TextInput as SheetTextInput } from "react-native";
 export function SheetHost({ title, onRequestClose, children }: SheetHostProps): ReactNode {
   return (
     <Modal transparent aria-label={title} onRequestClose={onRequestClose}>
+      {/* Takes the initial focus. Focusing a control that is still sliding in would scroll the sheet. */}
+      <View tabIndex={-1} />
       {children}
     </Modal>
   );

@@ -1,0 +1,149 @@
+import { readFile } from "node:fs/promises";
+import { expect } from "@playwright/test";
+import { buildBackup, THREE_DAYS_AFTER_QUIT } from "@/test/builders";
+
+/** Drives the app through its screens, as a user does. */
+export class AppDriver {
+  constructor(public page) {}
+
+  getButton(name) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  getField(name) {
+    return this.page.getByRole("textbox", { name });
+  }
+
+  getById(testId) {
+    return this.page.getByTestId(testId);
+  }
+
+  async clickButton(name) {
+    await this.getButton(name).click();
+  }
+
+  async selectOption(name) {
+    await this.page.getByRole("radio", { name, exact: true }).click();
+  }
+
+  async openTab(name) {
+    await this.getById(`tab-${name}`).click();
+  }
+
+  async openSetting(name) {
+    await this.openTab("settings");
+    await this.clickButton(new RegExp(`^${name}`));
+  }
+
+  async confirmDialog() {
+    await this.getById("dialog-confirm").click();
+  }
+
+  async waitUntilOverlaysClose() {
+    await expect(this.page.locator("[aria-modal]")).toHaveCount(0);
+  }
+
+  /** Resolves once the sheet has finished sliding in. */
+  async waitUntilSheetOpens() {
+    await this.getById("sheet-handle").hover();
+    await expect(this.getById("sheet-footer")).toBeInViewport({ ratio: 0.99 });
+  }
+
+  async expectText(text) {
+    await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  async expectFigures(textByTestId) {
+    for (const [testId, text] of Object.entries(textByTestId)) await expect(this.getById(testId)).toHaveText(text);
+  }
+
+  /** Changes the browser's default font size, as its settings page does. */
+  async setTextSize(percent) {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("Page.setFontSizes", { fontSizes: { standard: (16 * percent) / 100 } });
+  }
+
+  /** Opens a fresh installation. The clock runs on from `now`. */
+  async launchApp(now = THREE_DAYS_AFTER_QUIT, path = "/") {
+    await this.page.clock.install({ time: now });
+    await this.page.goto(path);
+  }
+
+  async launchWithBackup(backup = buildBackup(), now = THREE_DAYS_AFTER_QUIT) {
+    await this.launchApp(now);
+    await this.restoreBackup(backup);
+  }
+
+  async relaunchAt(now) {
+    await this.page.clock.setSystemTime(now);
+    await this.page.goto("/");
+  }
+
+  async chooseBackupFile(contents) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.getById("backup-restore").click(),
+    ]);
+    const buffer = Buffer.from(typeof contents === "string" ? contents : JSON.stringify(contents));
+    await chooser.setFiles({ name: "backup.json", mimeType: "application/json", buffer });
+  }
+
+  async restoreBackup(contents) {
+    await this.chooseBackupFile(contents);
+    await this.confirmDialog();
+    await expect(this.getById("streak-days")).toBeVisible({ timeout: 60_000 });
+    await this.waitUntilOverlaysClose();
+  }
+
+  async exportBackup() {
+    await this.openTab("settings");
+    const [download] = await Promise.all([this.page.waitForEvent("download"), this.getById("backup-export").click()]);
+    return JSON.parse(await readFile(await download.path(), "utf8"));
+  }
+
+  async fillOnboarding(modeTitle, packPrice = "8,50") {
+    await this.clickButton(new RegExp(`^${modeTitle}`));
+    await this.getField("Cigarettes per day").fill("20");
+    await this.getField("Cigarettes per pack").fill("20");
+    await this.getField("Pack price").fill(packPrice);
+  }
+
+  async selectCurrency(query, name) {
+    await this.clickButton(/^Currency:/);
+    await this.page.getByLabel("Search currencies").fill(query);
+    await this.page.getByRole("dialog").getByRole("button", { name }).click();
+  }
+
+  async saveLogSheet() {
+    await this.getById("log-save").click();
+    await this.waitUntilOverlaysClose();
+  }
+
+  async logCigarette(trigger = null) {
+    await this.getById("log-open").click();
+    if (trigger) await this.selectOption(trigger);
+    await this.saveLogSheet();
+  }
+
+  async startDelayTimer() {
+    await this.getById("sos-open").click();
+    await this.getById("sos-tab-delay").click();
+    await this.getById("delay-start").click();
+    await expect(this.getButton("Stop timer")).toBeVisible();
+  }
+
+  async saveGoalForm(name, target) {
+    await this.getField("Name").fill(name);
+    await this.getField("Target amount").fill(target);
+    await this.clickButton("Save");
+    await this.waitUntilOverlaysClose();
+  }
+
+  async swipeDown(locator) {
+    await locator.hover();
+    const { x, y, width } = await locator.boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2, y + 420, { steps: 12 });
+    await this.page.mouse.up();
+  }
+}

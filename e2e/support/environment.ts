@@ -1,0 +1,5 @@
+export const PRODUCTION_URL = "http://127.0.0.1:4781";
+export const DEVELOPMENT_URL = "http://127.0.0.1:4782";
+
+/** Equal to UTC in January, so the instants of the backup builders read as local times. */
+export const TIME_ZONE = "Europe/Dublin";
