@@ -18,8 +18,8 @@ export function AppRoot({ services, children }: { services: Services; children?:
     <AppProviders context={context}>
       <View style={FILL}>
         <ExpoRoot context={routes} />
+        {children}
       </View>
-      {children}
     </AppProviders>
   );
 }

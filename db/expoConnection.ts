@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
-import type { SqlConnection } from "./database";
+import type { SqlConnection, SqlValue } from "./database";
 
 export const DATABASE_NAME = "unlit.db";
 export const QUARANTINE_DIRECTORY_NAME = "unreadable-databases";
@@ -9,7 +9,15 @@ export async function openExpoConnection(): Promise<SqlConnection> {
   return {
     executeScript: (sql) => database.execAsync(sql),
     runStatement: async (sql, parameters = []) => void (await database.runAsync(sql, parameters)),
-    queryRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+    async queryRows<Row>(sql: string, parameters: SqlValue[] = []) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        return await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+      } finally {
+        // Finalizing a failed statement rejects too. `getAllAsync` on the database lets that error hide SQLite's own.
+        await statement.finalizeAsync().catch(() => undefined);
+      }
+    },
     close: () => database.closeAsync(),
   };
 }

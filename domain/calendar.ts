@@ -93,6 +93,7 @@ export function isInstant(text: string): boolean {
   return (
     /^.{10}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
     isLocalDate(text.slice(0, 10)) &&
-    !Number.isNaN(Date.parse(text))
+    !Number.isNaN(Date.parse(text)) &&
+    isLocalDate(toInstant(text).slice(0, 10))
   );
 }

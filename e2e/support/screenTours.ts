@@ -94,7 +94,7 @@ async function tourSos(app, inspect) {
   await inspect("sos-delay");
   await app.getById("sos-tab-tip").click();
   await inspect("sos-tip");
-  await app.clickButton(/^You got through/);
+  await app.getById("cravings-open").click();
   await app.expectText("Hardest time of day");
   await inspect("craving-history");
   await app.clickButton("Back");

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -50,27 +50,29 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const hasClosed = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [phase, setPhase] = useState<"open" | "confirmingDiscard" | "closing">("open");
-  const isClosing = isDone || phase === "closing";
+  const [phase, setPhase] = useState<"open" | "confirmingDiscard" | "closing" | "swipedAway">("open");
+  const isClosing = isDone || phase === "closing" || phase === "swipedAway";
+
+  const handleClosed = useEffectEvent(onClosed);
 
   useEffect(() => {
     if (!isClosing) return;
     Keyboard.dismiss();
     sheet.current?.forceClose();
-  }, [isClosing]);
+    // The library reports no close for a sheet that had not finished opening, so this does not wait for `onClose`.
+    const timeout = setTimeout(handleClosed, phase === "swipedAway" ? 0 : DurationMs.sheet);
+    return () => clearTimeout(timeout);
+  }, [isClosing, phase]);
 
-  const requestClose = (): void => setPhase(hasUnsavedText && !isClosing ? "confirmingDiscard" : "closing");
+  const requestClose = (): void => {
+    if (!isClosing) setPhase(hasUnsavedText ? "confirmingDiscard" : "closing");
+  };
 
-  const handleClose = (): void => {
-    if (hasUnsavedText && !isClosing) {
-      sheet.current?.expand();
-      requestClose();
-    } else if (!hasClosed.current) {
-      hasClosed.current = true;
-      onClosed();
-    }
+  const handleSwipeAway = (): void => {
+    if (isClosing) return;
+    if (hasUnsavedText) sheet.current?.expand();
+    setPhase(hasUnsavedText ? "confirmingDiscard" : "swipedAway");
   };
 
   const footer = (
@@ -110,9 +112,7 @@ export function Sheet({
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
               footerComponent={SheetFooter}
-              // `forceClose` does nothing before the first layout, so an early request is repeated once open.
-              onChange={(index) => index >= 0 && isClosing && sheet.current?.forceClose()}
-              onClose={handleClose}
+              onClose={handleSwipeAway}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View style={[styles.sheetContent, { paddingBottom: footerHeight + Spacing.sm }]}>

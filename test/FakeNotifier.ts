@@ -1,0 +1,51 @@
+/** A `Notifier` that records what is scheduled and lets a test fire it. */
+export class FakeNotifier {
+  permission = "undetermined";
+  promptResult = "granted";
+  failsToSchedule = false;
+  scheduled = {};
+  delivered = [];
+  private tapListeners = new Set();
+
+  async getPermission() {
+    return this.permission;
+  }
+
+  async requestPermission() {
+    return (this.permission = this.promptResult);
+  }
+
+  async schedule(id, fireAt, title, body) {
+    if (this.failsToSchedule) throw new Error(`Cannot schedule ${id}`);
+    this.scheduled[id] = { fireAt: fireAt.toISOString(), title, body };
+  }
+
+  async scheduleDaily(id, time, title, body) {
+    this.scheduled[id] = { time, title, body };
+  }
+
+  async cancel(id) {
+    delete this.scheduled[id];
+  }
+
+  async dismissAll() {
+    this.delivered = [];
+  }
+
+  subscribeToTaps(listener) {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  fireDueNotifications() {
+    for (const [id, { fireAt }] of Object.entries(this.scheduled)) {
+      if (!(Date.parse(fireAt) <= Date.now())) continue;
+      this.delivered.push(id);
+      delete this.scheduled[id];
+    }
+  }
+
+  tapNotification(id) {
+    this.tapListeners.forEach((listener) => listener(id));
+  }
+}
