@@ -1,6 +1,8 @@
 import type { SqlExecutor } from "./database";
 
-/** Returns 128 random bits as hex. They come from SQLite because Hermes has no `crypto`. */
+/** 128 random bits as hex. They come from SQLite because Hermes has no `crypto`. */
+export const NEW_ID_SQL = "lower(hex(randomblob(16)))";
+
 export async function generateId(executor: SqlExecutor): Promise<string> {
-  return (await executor.queryRows<{ id: string }>("SELECT lower(hex(randomblob(16))) AS id"))[0].id;
+  return (await executor.queryRows<{ id: string }>(`SELECT ${NEW_ID_SQL} AS id`))[0].id;
 }

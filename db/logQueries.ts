@@ -5,12 +5,13 @@ import type { CigaretteLog, LocalDate } from "@/types/model";
 import type { SqlExecutor } from "./database";
 import { repositories } from "./repositories";
 
-/** Aggregates the logs of `date`, or of every date when it is omitted. */
-export function selectDayTotals(executor: SqlExecutor, date?: LocalDate): Promise<DayTotal[]> {
+/** Aggregates the logs of `dates`, or of every date when it is omitted. */
+export function selectDayTotals(executor: SqlExecutor, dates?: LocalDate[]): Promise<DayTotal[]> {
+  const filter = dates ? `WHERE localDate IN (${dates.map(() => "?").join()})` : "";
   return executor.queryRows<DayTotal>(
     `SELECT localDate AS date, count(*) AS count, sum(pricePerCig) AS cost, max(at) AS lastAt
-     FROM cigaretteLogs ${date ? "WHERE localDate = ?" : ""} GROUP BY localDate`,
-    date ? [date] : []
+     FROM cigaretteLogs ${filter} GROUP BY localDate`,
+    dates
   );
 }
 

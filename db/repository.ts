@@ -1,4 +1,5 @@
 import type { SqlExecutor, SqlValue } from "./database";
+import { NEW_ID_SQL } from "./generateId";
 
 const INSERT_BATCH_SIZE = 500;
 const SELECT_BATCH_SIZE = 5000;
@@ -67,6 +68,14 @@ export class Repository<Row extends object> {
     }
   }
 
+  /** Generates the key within the statement, which saves the round trips of a separate query. */
+  async insertWithNewId(executor: SqlExecutor, row: Omit<Row, "id">): Promise<void> {
+    await executor.runStatement(
+      `INSERT INTO ${this.table} (${this.columnList}) VALUES ${this.placeholders.replace("?", NEW_ID_SQL)}`,
+      this.encodeRow(row).slice(1)
+    );
+  }
+
   /** An updated row keeps its rowid, which records the order of entry. */
   async upsertRow(executor: SqlExecutor, row: Row): Promise<void> {
     const assignments = this.columns.map((column) => `"${column}" = excluded."${column}"`).join();
@@ -94,7 +103,7 @@ export class Repository<Row extends object> {
     return Reflect.get(row, this.columns[0]) as SqlValue;
   }
 
-  private encodeRow(row: Row): SqlValue[] {
+  private encodeRow(row: object): SqlValue[] {
     return this.columns.map((column) => {
       const value = Reflect.get(row, column) as SqlValue | boolean;
       return typeof value === "boolean" ? Number(value) : value;

@@ -9,7 +9,7 @@ import {
   THEME_PREFERENCES,
   TRIGGERS,
 } from "@/types/model";
-import { isInstant, isLocalDate, isTimeOfDay, toInstant, toLocalHour } from "./calendar";
+import { isInstant, isLocalDate, isTimeOfDay, normalizeInstantText, toInstant, toLocalHour } from "./calendar";
 import { isWithinLength } from "./inputs";
 
 type NumberSchema = v.GenericSchema<number>;
@@ -36,7 +36,12 @@ function createOptionalSchema<Output>(schema: v.GenericSchema<unknown, Output>):
 
 const id = createTextSchema(1, 200);
 const localDate = v.pipe(v.string(), v.check(isLocalDate));
-const instant = v.pipe(v.string(), v.check(isInstant), v.transform<string, string>(toInstant));
+const instant = v.pipe(
+  v.string(),
+  v.transform(normalizeInstantText),
+  v.check(isInstant),
+  v.transform<string, string>(toInstant)
+);
 const trigger = v.picklist(TRIGGERS);
 const note = createTextSchema(0, Limits.maxNoteLength);
 const intensity = createOptionalSchema(createIntegerSchema(1, Limits.maxIntensity));

@@ -40,20 +40,26 @@ export function getStartOfDate(date: LocalDate): Instant {
 }
 
 /** Returns the days since 1970-01-01. The count is in UTC, where every day has the same length. */
-export function toDayNumber(date: LocalDate): number {
+function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-// Each summary visits every date of the history, so each date string is built once.
-const datesByDayNumber = new Map<number, LocalDate>();
+function fromDayNumber(dayNumber: number): LocalDate {
+  return toInstant(dayNumber * DAY_MS).slice(0, 10);
+}
 
-export function fromDayNumber(dayNumber: number): LocalDate {
-  let date = datesByDayNumber.get(dayNumber);
-  if (date === undefined) {
-    date = toInstant(dayNumber * DAY_MS).slice(0, 10);
-    datesByDayNumber.set(dayNumber, date);
+// Every write summarizes the same range of dates, so the last range is kept.
+let cachedRange: readonly LocalDate[] = [];
+
+/** Returns each date from `firstDate` through `lastDate`. */
+export function listDates(firstDate: LocalDate, lastDate: LocalDate): readonly LocalDate[] {
+  if (cachedRange[0] !== firstDate || cachedRange.at(-1) !== lastDate) {
+    const firstNumber = toDayNumber(firstDate);
+    cachedRange = Array.from({ length: toDayNumber(lastDate) - firstNumber + 1 }, (_, index) =>
+      fromDayNumber(firstNumber + index)
+    );
   }
-  return date;
+  return cachedRange;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -86,6 +92,11 @@ export function isLocalDate(text: string): boolean {
 
 export function isTimeOfDay(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+/** Rewrites a space separator and a `+hhmm` offset to the one form that every engine's `Date` parses. */
+export function normalizeInstantText(text: string): string {
+  return text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
 }
 
 /** True for an ISO 8601 date and time with a UTC offset. */

@@ -1,5 +1,5 @@
 import type { Summary } from "@/types/history";
-import type { MinorUnits, SavingsGoal } from "@/types/model";
+import type { Instant, MinorUnits, SavingsGoal } from "@/types/model";
 import { toMinorUnits } from "./money";
 
 export type GoalStatus = "open" | "reached" | "purchased";
@@ -16,19 +16,19 @@ export interface GoalAllocation {
 
 type Funds = Pick<Summary, "saved" | "currency">;
 
+const END_OF_TIME: Instant = "9999-12-31T23:59:59.999Z";
+
 function isHeld(goal: SavingsGoal): boolean {
   return goal.reachedAt !== null || goal.purchasedAt !== null;
 }
 
 /** Reached and purchased goals in the order reached, then open goals by `sortOrder`. */
 function sortByFundingOrder(goals: SavingsGoal[]): SavingsGoal[] {
-  const getReachedMs = (goal: SavingsGoal): number => {
-    const reachedAt = goal.reachedAt ?? goal.purchasedAt;
-    return reachedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(reachedAt);
-  };
-  return [...goals].sort(
-    (first, second) => getReachedMs(first) - getReachedMs(second) || first.sortOrder - second.sortOrder
-  );
+  const getReachedAt = (goal: SavingsGoal): Instant => goal.reachedAt ?? goal.purchasedAt ?? END_OF_TIME;
+  return [...goals].sort((first, second) => {
+    const [firstAt, secondAt] = [getReachedAt(first), getReachedAt(second)];
+    return firstAt === secondAt ? first.sortOrder - second.sortOrder : firstAt < secondAt ? -1 : 1;
+  });
 }
 
 /** Distributes Saved over `goals` and returns them in funding order. */

@@ -86,7 +86,7 @@ export function parseConversionRate(text: string, targetCurrency: string): numbe
 }
 
 /** Counts code points, so that an emoji is not counted twice. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

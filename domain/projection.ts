@@ -6,7 +6,7 @@ import { appendPeriod, findPeriod } from "./periods";
 import { findRevision } from "./revisions";
 import { getSavedAmount } from "./savings";
 
-export const PROJECTION_YEARS = 100;
+const PROJECTION_YEARS = 100;
 
 /** A run of future dates that share a period and a revision, and so a daily rate. */
 interface Segment {

@@ -17,14 +17,16 @@ export class SavingsAccumulator implements SavingsPosition {
   private deferredAmount = 0;
   private balance = new CompensatedSum();
   private period: TrackingPeriod | null = null;
+  private isSaving = false;
 
   addDay(period: TrackingPeriod | null, isToday: boolean, credit: number, debit: number): void {
     if (period !== this.period) {
       this.carriedAmount = getSavedAmount(this);
       this.balance = new CompensatedSum();
       this.period = period;
+      this.isSaving = isSavingPeriod(period);
     }
-    if (!isSavingPeriod(period)) return;
+    if (!this.isSaving) return;
 
     const immediateAmount = isToday ? (period?.mode === "quit" ? -debit : 0) : credit - debit;
     this.balance.addValue(immediateAmount);

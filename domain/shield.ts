@@ -4,7 +4,7 @@ import { addDays, getStartOfMonth } from "./calendar";
 import { findDayRecord } from "./dayStatus";
 import { isReflectionComplete } from "./inputs";
 
-export const SHIELDS_PER_MONTH = 2;
+const SHIELDS_PER_MONTH = 2;
 export const SHIELD_ACTIVITY_COUNT = 3;
 export const SHIELD_BREATHING_SECONDS = 180;
 

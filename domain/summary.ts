@@ -1,6 +1,6 @@
 import type { DayRecord, History, Summary } from "@/types/history";
 import type { LocalDate } from "@/types/model";
-import { fromDayNumber, toDayNumber } from "./calendar";
+import { listDates } from "./calendar";
 import { createDayRecord } from "./dayStatus";
 import { getLungScore, getRecentAverage } from "./lungScore";
 import { CompensatedSum, getBaselineCost, toMinorUnits } from "./money";
@@ -31,14 +31,12 @@ export function summarizeHistory(history: History, today: LocalDate): Summary {
   const days: DayRecord[] = [];
   let [periodIndex, revisionIndex, smokeFreeDays, shieldedDays] = [0, 0, 0, 0];
 
-  const todayNumber = toDayNumber(today);
-  for (let dayNumber = toDayNumber(getFirstDate(history, today)); dayNumber <= todayNumber; dayNumber++) {
-    const date = fromDayNumber(dayNumber);
+  for (const date of listDates(getFirstDate(history, today), today)) {
     while (periodIndex + 1 < periods.length && periods[periodIndex + 1].startDate <= date) periodIndex++;
     while (revisionIndex + 1 < revisions.length && revisions[revisionIndex + 1].effectiveDate <= date) revisionIndex++;
     const period = isDateInPeriod(date, periods[periodIndex]) ? periods[periodIndex] : null;
     const revision = revisions[revisionIndex];
-    const isToday = dayNumber === todayNumber;
+    const isToday = date === today;
 
     const day = createDayRecord(history, { date, period, revision, isToday, isShielded: shieldedDates.has(date) });
     streak.addDay(day);

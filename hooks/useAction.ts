@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from "react";
+import { startTransition, useCallback, useRef, useState } from "react";
 import type { AppContext } from "@/store/appContext";
 import { describeError, type FallbackError } from "./describeError";
 import { useAppContext } from "./useAppState";
@@ -10,6 +10,8 @@ interface ActionOptions {
    */
   repeat?: "ignore" | "once" | "queue";
   fallbackError?: FallbackError;
+  /** False skips the "pending" status, whose render would delay the write. */
+  tracksPending?: boolean;
 }
 
 export interface ActionState {
@@ -25,7 +27,7 @@ export interface Action<Arguments extends unknown[], Result> extends ActionState
 /** Binds a store action to the app's context and tracks its outcome for the screen. */
 export function useAction<Arguments extends unknown[], Result>(
   action: (context: AppContext, ...args: Arguments) => Promise<Result>,
-  { repeat = "ignore", fallbackError }: ActionOptions = {}
+  { repeat = "ignore", fallbackError, tracksPending = true }: ActionOptions = {}
 ): Action<Arguments, Result> {
   const context = useAppContext();
   const isLocked = useRef(false);
@@ -35,11 +37,12 @@ export function useAction<Arguments extends unknown[], Result>(
     async (...args: Arguments) => {
       if (isLocked.current) return null;
       isLocked.current = repeat !== "queue";
-      setState({ status: "pending", error: null });
+      if (tracksPending) setState({ status: "pending", error: null });
       try {
         const value = await action(context, ...args);
         isLocked.current = repeat === "once";
-        setState({ status: "succeeded", error: null });
+        // The new figures paint first.
+        startTransition(() => setState({ status: "succeeded", error: null }));
         return { value };
       } catch (error) {
         isLocked.current = false;
@@ -47,7 +50,7 @@ export function useAction<Arguments extends unknown[], Result>(
         return null;
       }
     },
-    [action, context, repeat, fallbackError]
+    [action, context, repeat, fallbackError, tracksPending]
   );
   return { ...state, run };
 }

@@ -1,4 +1,3 @@
-import { generateId } from "@/db/generateId";
 import { selectDayTotals, selectLastEnteredLog } from "@/db/logQueries";
 import { repositories } from "@/db/repositories";
 import { toLocalDate } from "@/domain/calendar";
@@ -19,13 +18,14 @@ export interface LogInput {
 }
 
 async function refreshLogDates({ transaction, data, today }: WriteScope, dates: LocalDate[]): Promise<Patch> {
+  const [totals, undoableLog] = await Promise.all([
+    selectDayTotals(transaction, dates),
+    selectLastEnteredLog(transaction, today),
+  ]);
   const dayTotals = new Map(data.history.dayTotals);
-  for (const date of new Set(dates)) {
-    const total = (await selectDayTotals(transaction, date)).at(0);
-    if (total) dayTotals.set(date, total);
-    else dayTotals.delete(date);
-  }
-  return { history: { ...data.history, dayTotals }, undoableLog: await selectLastEnteredLog(transaction, today) };
+  for (const date of dates) dayTotals.delete(date);
+  for (const total of totals) dayTotals.set(total.date, total);
+  return { history: { ...data.history, dayTotals }, undoableLog };
 }
 
 export async function writeLog(scope: WriteScope, input: LogInput, existing?: CigaretteLog): Promise<Patch> {
@@ -33,18 +33,13 @@ export async function writeLog(scope: WriteScope, input: LogInput, existing?: Ci
   const isTimeUnchanged = existing !== undefined && input.dateTime === null;
   const at = isTimeUnchanged ? existing.at : parseLogTime(input.dateTime, now);
   const localDate = isTimeUnchanged ? existing.localDate : toLocalDate(at);
-  await repositories.cigaretteLogs.upsertRow(transaction, {
-    at,
-    localDate,
-    trigger: input.trigger,
-    note: parseNote(input.note),
-    pricePerCig:
-      existing?.localDate === localDate
-        ? existing.pricePerCig
-        : getPricePerCigarette(findRevision(data.history.revisions, localDate)),
-    createdAt: existing?.createdAt ?? now,
-    id: existing?.id ?? (await generateId(transaction)),
-  });
+  const pricePerCig =
+    existing?.localDate === localDate
+      ? existing.pricePerCig
+      : getPricePerCigarette(findRevision(data.history.revisions, localDate));
+  const values = { at, localDate, pricePerCig, trigger: input.trigger, note: parseNote(input.note) };
+  if (existing) await repositories.cigaretteLogs.upsertRow(transaction, { ...existing, ...values });
+  else await repositories.cigaretteLogs.insertWithNewId(transaction, { ...values, createdAt: now });
   return refreshLogDates(scope, [localDate, existing?.localDate ?? localDate]);
 }
 

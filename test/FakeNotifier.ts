@@ -3,6 +3,8 @@ export class FakeNotifier {
   permission = "undetermined";
   promptResult = "granted";
   failsToSchedule = false;
+  /** The ID of the notification whose tap launched the app. */
+  launchTapId = null;
   scheduled = {};
   delivered = [];
   private tapListeners = new Set();
@@ -33,6 +35,7 @@ export class FakeNotifier {
   }
 
   subscribeToTaps(listener) {
+    if (this.launchTapId) listener(this.launchTapId);
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }

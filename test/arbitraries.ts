@@ -4,7 +4,7 @@ import { MODES } from "@/types/model";
 import { buildBackup, buildGoals, buildLogs, buildPeriod, buildRevision } from "./builders";
 
 export const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 80 };
-export const HISTORY_DAY_COUNT = 40;
+const HISTORY_DAY_COUNT = 40;
 
 export function getDateAtIndex(dayIndex) {
   return addDays("2027-01-01", dayIndex);

@@ -12,3 +12,8 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+
+// Hermes lacks these, so the app and its libraries must run without them.
+for (const name of ["PluralRules", "Locale", "RelativeTimeFormat", "DisplayNames", "ListFormat", "Segmenter"]) {
+  delete Intl[name];
+}

@@ -1,15 +1,24 @@
 import { hideAsync } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { FollowUpSheet } from "@/components/sos/FollowUpSheet";
-import { Spinner } from "@/components/ui";
+import { Column, Spinner } from "@/components/ui";
 import { useAppState } from "@/hooks/useAppState";
 import { AppColumn } from "./AppColumn";
 import { RootStack } from "./RootStack";
 import { StartupFailureScreen } from "./StartupFailureScreen";
 import { ToastHost } from "./ToastHost";
 
-function FollowUpHost(): ReactNode {
-  return useAppState((state) => state.isFollowUpOpen && state.data !== null) && <FollowUpSheet />;
+/** Shows the follow-up sheet over `children`, and hides them from TalkBack meanwhile. */
+function FollowUpHost({ children }: { children: ReactNode }): ReactNode {
+  const isOpen = useAppState((state) => state.isFollowUpOpen && state.data !== null);
+  return (
+    <>
+      <Column fill collapsable={false} importantForAccessibility={isOpen ? "no-hide-descendants" : "auto"}>
+        {children}
+      </Column>
+      {isOpen && <FollowUpSheet />}
+    </>
+  );
 }
 
 /** Renders no navigator until the data has loaded, because a guarded route would lose a cold-start link. */
@@ -23,11 +32,12 @@ export function RootLayout(): ReactNode {
       {status === "loading" ? (
         <Spinner />
       ) : status === "ready" ? (
-        <RootStack />
+        <FollowUpHost>
+          <RootStack />
+        </FollowUpHost>
       ) : (
         <StartupFailureScreen failure={status} />
       )}
-      <FollowUpHost />
       <ToastHost />
     </AppColumn>
   );

@@ -13,7 +13,7 @@ import { LogFields } from "./LogFields";
 export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput; existing?: CigaretteLog }): ReactNode {
   const { t } = useTranslation();
   const form = useForm<LogInput>({ mode: "onChange", defaultValues });
-  const save = useAction(saveLog, { repeat: "once" });
+  const save = useAction(saveLog, { repeat: "once", tracksPending: false });
   const remove = useAction(deleteLog, { repeat: "once" });
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { isValid, dirtyFields } = form.formState;

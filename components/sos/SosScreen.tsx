@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
 export function SosScreen(): ReactNode {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { run: openCraving, error: openError } = useAction(openEpisode);
+  const { run: openCraving, error: openError } = useAction(openEpisode, { tracksPending: false });
   const recordTool = useAction(recordToolUse, { repeat: "queue" });
   const hasTimer = useHasActiveTimer();
   const [tool, setTool] = useState<CravingTool>(hasTimer ? "delay" : "breathe");

@@ -43,12 +43,10 @@ function TriggerCard(): ReactNode {
 /** The optional questions and the user's own evidence, below every tool. */
 export const SupportCards = memo(function SupportCards(): ReactNode {
   return (
-    <>
+    <BelowFold>
       <IntensityCard />
-      <BelowFold>
-        <RecordCard />
-        <TriggerCard />
-      </BelowFold>
-    </>
+      <RecordCard />
+      <TriggerCard />
+    </BelowFold>
   );
 });

@@ -37,8 +37,8 @@ test.each([
   expect(() => parseBackup(text)).toThrow(message);
 });
 
-test("an instant with an offset is stored in UTC", () => {
-  const text = stringifyBackup({ cigaretteLogs: buildLogs("2027-01-02", 1, { at: "2027-01-02T10:00+05:30" }) });
+test.each(["2027-01-02T10:00+05:30", "2027-01-02 10:00:00+0530"])("the instant %s is stored in UTC", (at) => {
+  const text = stringifyBackup({ cigaretteLogs: buildLogs("2027-01-02", 1, { at }) });
   expect(parseBackup(text).cigaretteLogs[0].at).toBe("2027-01-02T04:30:00.000Z");
 });
 

@@ -32,7 +32,7 @@ export const errors = {
     "At this rate a pack would cost more than {{maxPackPrice}}, or a goal more than {{maxGoalTarget}}.",
   backupTooLarge: "That file is larger than the {{max}} MB limit.",
   backupEmpty: "That file is empty.",
-  backupTruncated: "That file is incomplete or damaged. It may have been cut off while copying.",
+  backupTruncated: "That file is incomplete or damaged, so it isn't valid JSON. It may have been cut off or edited.",
   backupNotJson: "That file isn't an Unlit backup. A backup is a JSON file, saved as UTF-8.",
   backupWrongFormat: "That file isn't an Unlit backup. It holds some other kind of data.",
   backupNewerVersion: "That backup is from a newer version of Unlit. Update the app, then try again.",

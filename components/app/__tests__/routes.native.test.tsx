@@ -15,12 +15,10 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => undefined),
 }));
 
-// Reanimated's published mock returns the bare value, but the bottom sheet calls the methods of a mutable.
-jest.requireMock("react-native-reanimated").makeMutable = (value) => ({
-  value,
-  get: () => value,
-  set() {},
-  modify() {},
+// The bottom sheet needs these two, which Reanimated's published mock does not implement.
+Object.assign(jest.requireMock("react-native-reanimated"), {
+  makeMutable: (value) => ({ value, get: () => value, set() {}, modify() {} }),
+  useReducedMotion: () => false,
 });
 
 async function advanceTime(durationMs = 0) {
@@ -153,6 +151,16 @@ test("a tapped notification opens SOS, and going back asks the follow-up questio
   act(() => router.back());
   await advanceTime();
   expect(screen.getByText("Did you smoke?")).toBeOnTheScreen();
+});
+
+test.each([
+  ["delayTimer", "/sos"],
+  ["goalDate", "/goals"],
+])("a %s notification that launches the app opens %s", async (id, pathname) => {
+  const app = await launchWithBackup();
+  app.services.notifier.launchTapId = id;
+  await renderApp(app);
+  expect(screen).toHavePathname(pathname);
 });
 
 test("the error boundary offers export and retry", async () => {
