@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { RestoreDialog } from "@/components/backup/RestoreDialog";
 import { Button, ChipGroup, Row, Section, Text, Touchable } from "@/components/ui";
 import { Size, Spacing } from "@/constants/layout";
 import { getNow } from "@/domain/calendar";
+import { useAppState } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
 import type { Backup } from "@/types/backup";
 import { FAKE_TIP_RESULTS, type FakeTipStore } from "./fakeTipStore";
@@ -13,7 +15,13 @@ import { generateSampleBackup, SAMPLE_PRESETS } from "./sampleData";
 import { WidgetPreview } from "./WidgetPreview";
 
 const useStyles = createStylesHook((colors) => ({
-  panel: { maxHeight: "40%", backgroundColor: colors.surfaceVariant, borderTopWidth: 1, borderColor: colors.outline },
+  panel: {
+    maxHeight: "40%",
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    backgroundColor: colors.surfaceVariant,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
   content: {
     gap: Spacing.lg,
     padding: Spacing.lg,
@@ -36,6 +44,7 @@ export function DevPanel({
   const { result } = useStore(tipStore.settings);
   const [isOpen, setIsOpen] = useState(false);
   const [sample, setSample] = useState<Backup | null>(null);
+  if (useAppState((state) => state.status) !== "ready") return null;
   return (
     <View role="complementary" style={styles.panel}>
       <Touchable aria-expanded={isOpen} testID="dev-panel-toggle" onPress={() => setIsOpen(!isOpen)}>

@@ -7,6 +7,7 @@ const MIN_TARGET_SIZE = 44;
 const DISPLAYS = [
   { width: 390, height: 844, colorScheme: "light", textPercent: 100 },
   { width: 390, height: 844, colorScheme: "dark", textPercent: 100 },
+  { width: 1280, height: 800, colorScheme: "light", textPercent: 100 },
   { width: 320, height: 568, colorScheme: "dark", textPercent: 100 },
   { width: 320, height: 640, colorScheme: "light", textPercent: 200 },
 ];

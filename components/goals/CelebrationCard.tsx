@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions } from "react-native";
-import { Card, IconButton, IconTile, LiveText, Row, Text } from "@/components/ui";
+import { useWindowDimensions } from "react-native";
+import { Card, IconButton, IconTile, LiveText, Row, ScrollArea, Text } from "@/components/ui";
 import { Shadow } from "@/constants/layout";
 import { toMinorUnits } from "@/domain/money";
 import { useCurrency } from "@/hooks/useAppState";
@@ -32,12 +32,12 @@ export function CelebrationCard({ goals, onClose }: { goals: SavingsGoal[]; onCl
     <Card testID="celebration" style={useStyles().card}>
       <Row gap="md">
         <IconTile icon="trophy" tone="solid" />
-        <ScrollView style={{ maxHeight }}>
+        <ScrollArea style={{ maxHeight }}>
           <LiveText variant="heading">{t("celebration.title", { count: goals.length })}</LiveText>
           <Text variant="label" color="onSurface">
             {t("celebration.body", { amount, names: names.join(", ") })}
           </Text>
-        </ScrollView>
+        </ScrollArea>
         <IconButton round icon="x" variant="plain" label={t("celebration.dismiss")} onPress={onClose} />
       </Row>
       {!isMotionReduced && <Confetti />}

@@ -35,6 +35,7 @@ export function CurrencyScreen(): ReactNode {
       onSave={() => setIsConfirming(true)}
     >
       <CurrencyField dependentName="rate" />
+      {!isChanged && <Text variant="caption">{t("profile.currencyHint")}</Text>}
       {isChanged && (
         <>
           <Text color="onSurfaceVariant">{t("profile.conversionHint")}</Text>

@@ -56,7 +56,7 @@ export function ReminderCard(): ReactNode {
         onPress={() => save.run({ remindersOn: !isOn })}
       />
       {isOn && <ReminderTimeField />}
-      {isOn && needsPermission && (
+      {needsPermission && (
         <Button variant="tonal" label={t("settings.enableNotifications.request")} onPress={requestAccess.run} />
       )}
       {isBlocked && (

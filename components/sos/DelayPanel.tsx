@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAppState } from "@/hooks/useAppState";
 import { useDelayProgress, useTimerStatus } from "@/hooks/useDelayProgress";
 import { formatCountdown } from "@/i18n/format";
-import { areNotificationsBlocked, openExactAlarmSettings } from "@/store/notificationAccess";
+import { openExactAlarmSettings } from "@/store/notificationAccess";
 import { CravingCurve } from "./CravingCurve";
 import { KeepAwake } from "./KeepAwake";
 import { PhaseBadge } from "./PhaseBadge";
@@ -49,7 +49,9 @@ function Countdown(): ReactNode {
 
 function AlertNotice(): ReactNode {
   const { t } = useTranslation();
-  const isBlocked = useAppState(areNotificationsBlocked);
+  const isBlocked = useAppState(
+    (state) => state.hasSchedulingError || state.notificationAccess?.permission !== "granted"
+  );
   const lacksExactAlarms = useAppState((state) => state.notificationAccess?.lacksExactAlarms);
   const openSettings = useAction(openExactAlarmSettings, { fallbackError: "linkFailed" });
   if (isBlocked) return <Notice icon="bellOff" tone="neutral" message={t("sos.delay.notificationsOff")} />;

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, View } from "react-native";
 import type { ActionState } from "@/hooks/useAction";
 import { Button } from "./Button";
 import { ErrorMessage } from "./ErrorMessage";
-import { Row } from "./Flex";
+import { Column, Row } from "./Flex";
 import { useStyles } from "./Overlay.styles";
+import { ScrollArea } from "./ScrollArea";
 import { Text } from "./Text";
 
 interface DialogProps {
@@ -44,34 +45,38 @@ export function Dialog({
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissDialog}>
       <View style={styles.scrim} />
       <View style={[styles.column, styles.dialogPosition]}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
-          <Text variant="heading" headingLevel={2}>
-            {title}
-          </Text>
-          {body && <Text color="onSurfaceVariant">{body}</Text>}
-          {children}
-          <ErrorMessage message={action?.error} />
-          <Row wrap>
-            {onCancel && (
+        <View style={styles.dialog}>
+          <ScrollArea contentContainerStyle={styles.dialogContent}>
+            <Text variant="heading" headingLevel={2}>
+              {title}
+            </Text>
+            {body && <Text color="onSurfaceVariant">{body}</Text>}
+            {children}
+          </ScrollArea>
+          <Column gap="sm" style={styles.dialogFooter}>
+            <ErrorMessage message={action?.error} />
+            <Row wrap>
+              {onCancel && (
+                <Button
+                  grow
+                  variant="secondary"
+                  label={cancelLabel ?? t("common.cancel")}
+                  disabled={isBusy}
+                  onPress={onCancel}
+                  testID="dialog-cancel"
+                />
+              )}
               <Button
                 grow
-                variant="secondary"
-                label={cancelLabel ?? t("common.cancel")}
+                variant={isDestructive ? "destructive" : "primary"}
+                label={confirmLabel}
                 disabled={isBusy}
-                onPress={onCancel}
-                testID="dialog-cancel"
+                onPress={onConfirm}
+                testID="dialog-confirm"
               />
-            )}
-            <Button
-              grow
-              variant={isDestructive ? "destructive" : "primary"}
-              label={confirmLabel}
-              disabled={isBusy}
-              onPress={onConfirm}
-              testID="dialog-confirm"
-            />
-          </Row>
-        </ScrollView>
+            </Row>
+          </Column>
+        </View>
       </View>
     </Modal>
   );

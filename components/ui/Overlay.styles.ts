@@ -5,8 +5,9 @@ export const useStyles = createStylesHook((colors) => ({
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   column: { flex: 1, width: "100%", maxWidth: Size.maxContentWidth, alignSelf: "center", pointerEvents: "box-none" },
   dialogPosition: { justifyContent: "center", padding: Spacing.lg },
-  dialog: { flexGrow: 0, maxHeight: "85%", backgroundColor: colors.surface, borderRadius: Radius.sheet },
-  dialogContent: { gap: Spacing.lg, padding: Spacing.xl },
+  dialog: { maxHeight: "90%", overflow: "hidden", backgroundColor: colors.surface, borderRadius: Radius.sheet },
+  dialogContent: { gap: Spacing.lg, padding: Spacing.xl, paddingBottom: Spacing.sm },
+  dialogFooter: { padding: Spacing.lg },
   sheet: {
     backgroundColor: colors.surface,
     borderRadius: 0,

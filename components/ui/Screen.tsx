@@ -1,20 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  View,
-  type FlatListProps,
-  type GestureResponderHandlers,
-} from "react-native";
+import { KeyboardAvoidingView, View, type FlatListProps, type GestureResponderHandlers } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/hooks/useTheme";
 import { IconButton } from "./Button";
 import { Column, Row } from "./Flex";
 import { useStyles } from "./Screen.styles";
+import { ScrollArea, VirtualList } from "./ScrollArea";
 import { Text } from "./Text";
 
 export interface ScreenProps {
@@ -72,31 +65,12 @@ export function ScreenFrame({
   );
 }
 
-/** Lets a keyboard scroll a region that has no focusable child. */
-const SCROLL_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
-
 export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={SCROLL_TAB_INDEX}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().content}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <ScrollArea contentContainerStyle={useStyles().content}>{children}</ScrollArea>;
 }
 
 export function ScreenList<Item>(props: FlatListProps<Item>): ReactNode {
-  return (
-    <FlatList
-      tabIndex={SCROLL_TAB_INDEX}
-      keyboardShouldPersistTaps="handled"
-      windowSize={5}
-      contentContainerStyle={useStyles().listContent}
-      {...props}
-    />
-  );
+  return <VirtualList contentContainerStyle={useStyles().listContent} {...props} />;
 }
 
 export function Screen({ children, ...props }: ScreenProps): ReactNode {

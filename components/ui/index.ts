@@ -19,6 +19,7 @@ export { PromptCard } from "./PromptCard";
 export { QueryView } from "./QueryView";
 export { RadioList } from "./RadioList";
 export { Screen, ScreenFrame, ScreenList, ScreenScroll } from "./Screen";
+export { ScrollArea } from "./ScrollArea";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";
 export { Spinner } from "./Spinner";

@@ -47,6 +47,7 @@ export const profile = {
   currentMode: "This is your current approach.",
   absenceIntro:
     "Thanks for being honest. Everything before {{date}} stays yours. How would you like to carry on from today?",
+  currencyHint: "Choose another currency, and Unlit will ask for a rate to convert your history.",
   conversionRate: "1 {{from}} in {{to}}",
   conversionHint: "Every price and goal is multiplied by this rate. Enter 1 to keep the numbers as they are.",
   conversionEcho: "A pack at {{before}} becomes {{after}}.",

@@ -14,7 +14,7 @@ export const shield = {
   denial: {
     monthlyLimit:
       "There's a limit of 2 shields a month, so there isn't one for this slip. The days you've earned are still yours.",
-    noStreak: "A shield protects a streak, and there isn't one yet. Your next good day starts it.",
+    noStreak: "A shield protects a streak, and there was no streak running yet. Your next good day starts one.",
     tooLongAgo: "A shield stays open until the end of the day after a slip, and this one was too long ago.",
   },
   progress: "{{done}} of 3 done",
