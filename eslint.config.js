@@ -16,7 +16,7 @@ const LAYERS = [
   ["content", "constants", "i18n", "types"],
 ];
 const TOOLING_DIRECTORIES = ["dev", "test", "e2e", "bench"];
-const TEST_FILES = ["**/__tests__/**", "test/**", "e2e/**", "bench/**"];
+const TEST_FILES = ["**/__tests__/**", "test/**", "e2e/**", "bench/**", "playwright.config.ts"];
 
 const HERMES_MESSAGE = "Hermes does not implement this API on every platform.";
 const MISSING_IN_HERMES = {
@@ -71,6 +71,7 @@ module.exports = defineConfig([
   },
   {
     files: ["domain/**"],
+    ignores: TEST_FILES,
     rules: { "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@expo/*", "@/i18n*"] }] },
   },
 ]);

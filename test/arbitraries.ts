@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDays } from "@/domain/calendar";
 import { MODES } from "@/types/model";
 import { buildBackup, buildGoals, buildLogs, buildPeriod, buildRevision } from "./builders";

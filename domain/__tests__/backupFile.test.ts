@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PROPERTY_OPTIONS } from "@/test/arbitraries";
 import { buildBackup, buildLogs, buildPeriod } from "@/test/builders";
 import fullBackup from "@/test/fixtures/backup-v1.json";

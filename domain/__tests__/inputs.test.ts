@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PROPERTY_OPTIONS } from "@/test/arbitraries";
 import { RuleError } from "../errors";
 import {

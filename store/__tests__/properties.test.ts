@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDays } from "@/domain/calendar";
 import { allocateSavings } from "@/domain/goals";
 import { buildLedger } from "@/domain/ledger";
