@@ -8,7 +8,7 @@ interface TypeStyle {
 
 export const TypeScale = {
   hero: { size: 48, lineHeight: 54, weight: "700", maxScale: 1.25 },
-  figure: { size: 28, lineHeight: 34, weight: "700", maxScale: 1.5 },
+  figure: { size: 28, lineHeight: 34, weight: "700", maxScale: 1.3 },
   heading: { size: 22, lineHeight: 28, weight: "700", maxScale: 1.6 },
   title: { size: 18, lineHeight: 24, weight: "500", maxScale: 2 },
   body: { size: 16, lineHeight: 22, weight: "400", maxScale: 2 },

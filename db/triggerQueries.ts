@@ -20,7 +20,7 @@ function hasTrigger(row: GroupRow): row is TriggerCount {
 
 export async function selectTriggerCounts(executor: SqlExecutor, today: LocalDate): Promise<TriggerCounts> {
   // Subtracting the few logs dated after `today` lets the main scan use the trigger index alone.
-  const logs = await executor.queryRows<GroupRow>(
+  const logQuery = executor.queryRows<GroupRow>(
     `SELECT "trigger", sum(count) AS count FROM (
        SELECT "trigger", count(*) AS count FROM cigaretteLogs GROUP BY 1
        UNION ALL
@@ -28,9 +28,10 @@ export async function selectTriggerCounts(executor: SqlExecutor, today: LocalDat
      ) GROUP BY 1`,
     [today]
   );
-  const cravings = await executor.queryRows<GroupRow>(
+  const cravingQuery = executor.queryRows<GroupRow>(
     `SELECT "trigger", count(*) AS count FROM cravingEvents GROUP BY 1`
   );
+  const [logs, cravings] = await Promise.all([logQuery, cravingQuery]);
   return {
     logs: logs.filter(hasTrigger),
     cravings: cravings.filter(hasTrigger),

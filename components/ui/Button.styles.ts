@@ -2,7 +2,7 @@ import { Radius, Shadow, Size, Spacing } from "@/constants/layout";
 import { createStylesHook } from "@/hooks/useTheme";
 
 export const useStyles = createStylesHook((colors) => ({
-  base: { flexDirection: "row", alignItems: "center", gap: Spacing.sm, borderRadius: Radius.control, maxWidth: "100%" },
+  base: { flexDirection: "row", alignItems: "center", gap: Spacing.sm, borderRadius: Radius.control },
   labelled: { minHeight: Size.control, paddingHorizontal: Spacing.md, paddingVertical: Spacing.sm },
   grow: { flexGrow: 1, minWidth: "40%" },
   round: { borderRadius: Radius.pill },

@@ -3,7 +3,7 @@ import { createStylesHook } from "@/hooks/useTheme";
 
 export const useStyles = createStylesHook((colors) => ({
   surface: { backgroundColor: colors.surfaceVariant, borderColor: colors.outline, borderWidth: 1 },
-  option: { flexDirection: "row", alignItems: "center", gap: Spacing.xs, maxWidth: "100%" },
+  option: { flexDirection: "row", alignItems: "center", gap: Spacing.xs },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   chip: { borderRadius: Radius.pill, paddingHorizontal: Spacing.md },
   cell: { borderRadius: Radius.control, flex: 1 },

@@ -6,7 +6,7 @@ export const useStyles = createStylesHook((colors) => ({
   column: { flex: 1, width: "100%", maxWidth: Size.maxContentWidth, alignSelf: "center", pointerEvents: "box-none" },
   dialogPosition: { justifyContent: "center", padding: Spacing.lg },
   dialog: { maxHeight: "90%", overflow: "hidden", backgroundColor: colors.surface, borderRadius: Radius.sheet },
-  dialogContent: { gap: Spacing.lg, padding: Spacing.xl, paddingBottom: Spacing.sm },
+  dialogContent: { gap: Spacing.lg, padding: Spacing.lg, paddingTop: Spacing.xl, paddingBottom: Spacing.sm },
   dialogFooter: { padding: Spacing.lg },
   sheet: {
     backgroundColor: colors.surface,

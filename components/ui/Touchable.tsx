@@ -8,7 +8,7 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: Size.touchTarget, minWidth: Size.touchTarget, justifyContent: "center" },
+  target: { minHeight: Size.touchTarget, minWidth: Size.touchTarget, maxWidth: "100%", justifyContent: "center" },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });
