@@ -1,5 +1,6 @@
 import { detectAbsence } from "@/domain/checkIns";
 import { planGoals } from "@/domain/goalPlan";
+import { reopenUnfundedGoals } from "@/domain/goals";
 import { isAttemptObsolete } from "@/domain/shield";
 import { summarizeHistory } from "@/domain/summary";
 import type { Instant, LocalDate } from "@/types/model";
@@ -47,7 +48,11 @@ function recordOpening(data: AppData): AppData {
   const unanswered = device.absenceLastDate !== null && device.absenceLastDate <= today ? device : null;
   const absenceFirstDate = unanswered?.absenceFirstDate ?? absence?.firstDate ?? null;
   const absenceLastDate = absence?.lastDate ?? unanswered?.absenceLastDate ?? null;
-  return { ...data, device: { ...device, lastOpenedDate: today, absenceFirstDate, absenceLastDate } };
+  const isAbsenceWithdrawn = device.absenceLastDate !== null && !unanswered;
+  return applyPatch(data, {
+    device: { ...device, lastOpenedDate: today, absenceFirstDate, absenceLastDate },
+    goals: isAbsenceWithdrawn ? reopenUnfundedGoals(data.goals, summary) : data.goals,
+  });
 }
 
 /** Updates the stored facts that follow from the figures. Returns `data` itself when none changes. */

@@ -1,5 +1,5 @@
 import { combineDateAndTime } from "@/domain/calendar";
-import { buildBackup, buildReducerBackup } from "@/test/builders";
+import { buildBackup, buildGoals, buildReducerBackup } from "@/test/builders";
 import { launchWithBackup, setNow, TestApp } from "@/test/TestApp";
 import { resumeApp } from "../lifecycleActions";
 import { saveLog, undoLastLog } from "../logActions";
@@ -74,4 +74,12 @@ test("an absence caused by a clock set forward is withdrawn when the clock retur
   const app = await launchWithBackup();
   await app.launchAt("2028-01-01T10:00:00Z");
   expect((await app.launchAt("2027-01-05T10:00:00Z")).data.device.absenceFirstDate).toBeNull();
+});
+
+test("withdrawing an absence reopens the goals that only its days funded", async () => {
+  const app = await launchWithBackup(buildBackup({ savingsGoals: buildGoals({ Book: 20, Bike: 400 }) }));
+  await app.launchAt("2028-01-01T10:00:00Z");
+  expect(app.data.goalPlan.goals.map(({ status }) => status)).toEqual(["reached", "reached"]);
+  await app.launchAt("2027-01-05T10:00:00Z");
+  expect(app.data.goalPlan.goals.map(({ status }) => status)).toEqual(["reached", "open"]);
 });
