@@ -28,7 +28,7 @@ module.exports = ({ projectRoot }) => {
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: resolvePath("assets/icon.png"),
-    web: { output: "single", favicon: path.join(__dirname, "assets/logo.png"), themeColor: BRAND_COLOR },
+    web: { output: "single", themeColor: BRAND_COLOR },
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },

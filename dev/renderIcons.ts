@@ -2,6 +2,7 @@
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import { Palettes } from "@/constants/colors";
+import { LogoPaths } from "@/constants/logoPaths";
 import { getLaunchOptions } from "./chromium";
 
 interface IconSpec {
@@ -20,9 +21,6 @@ const ICONS: Record<string, IconSpec> = {
   "notification-icon.png": { size: 96, scale: 1 },
 };
 
-const FLAME = "M55 4C55 24 80 34 80 61A30 30 0 0 1 20 61C20 47 27 40 32 30C35 35 37 38 41 40C39 26 44 12 55 4Z";
-const VEINS = "M46 98C46 78 50 62 58 44M48.5 76L64 65M50.5 66L39 57";
-
 function drawIcon({ scale, backgroundRadius }: IconSpec): string {
   const background =
     backgroundRadius === undefined
@@ -30,9 +28,9 @@ function drawIcon({ scale, backgroundRadius }: IconSpec): string {
       : `<rect width="100" height="100" rx="${backgroundRadius}" fill="url(#ground)"/>`;
   return `<svg viewBox="0 0 100 100" style="position:fixed;inset:0">
     <linearGradient id="ground" x2="0" y2="1"><stop stop-color="#17937F"/><stop offset="1" stop-color="${Palettes.light.primary}"/></linearGradient>
-    <mask id="veins"><rect width="100" height="100" fill="#fff"/><path d="${VEINS}" fill="none" stroke="#000" stroke-width="4.5" stroke-linecap="round"/></mask>
+    <mask id="veins"><rect width="100" height="100" fill="#fff"/><path d="${LogoPaths.veins}" fill="none" stroke="#000" stroke-width="4.5" stroke-linecap="round"/></mask>
     ${background}
-    <g transform="translate(50 51) scale(${scale}) translate(-50 -50)"><path d="${FLAME}" fill="#fff" mask="url(#veins)"/></g>
+    <g transform="translate(50 51) scale(${scale}) translate(-50 -50)"><path d="${LogoPaths.flame}" fill="#fff" mask="url(#veins)"/></g>
   </svg>`;
 }
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { RestoreRow } from "@/components/backup/RestoreRow";
 import { MODE_ICONS } from "@/components/profile/modeIcons";
 import { Card, Column, ListRow, Screen, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { MODES, type Mode } from "@/types/model";
+import { Logo } from "./Logo";
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: Spacing.lg },
-  logo: { width: 88, height: 88 },
   restore: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.sm },
 });
 
@@ -18,7 +18,7 @@ export function WelcomeStep({ onSelect }: { onSelect(mode: Mode): void }): React
   return (
     <Screen title={t("common.appName")}>
       <Column centered style={styles.hero}>
-        <Image source={require("@/assets/logo.png")} aria-hidden style={styles.logo} />
+        <Logo />
         <Text variant="figure" centered>
           {t("onboarding.tagline")}
         </Text>

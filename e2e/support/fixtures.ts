@@ -40,7 +40,10 @@ export const test = base.extend({
   pageFaults: [
     async ({ context, baseURL }, provide) => {
       const faults = [];
-      context.on("console", (message) => message.type() === "error" && faults.push(`console: ${message.text()}`));
+      context.on(
+        "console",
+        (message) => message.type() === "error" && faults.push(`console: ${message.text()} ${message.location().url}`)
+      );
       context.on("weberror", (webError) => faults.push(`exception: ${webError.error().stack}`));
       context.on("request", (request) => {
         const { origin, protocol } = new URL(request.url());
