@@ -82,7 +82,7 @@ test("sheets and dialogs hold focus and return it", async ({ app, page }) => {
       await page.keyboard.press(key);
       await expect(page.locator("[role=dialog]:focus-within")).toHaveCount(1);
     }
-    await page.keyboard.press("Escape");
+    await app.dismissWithEscape();
     await expect(opener).toBeFocused();
   }
 });

@@ -114,8 +114,7 @@ test("a swipe and the back action both ask, and a dismissal stores null", async 
     await app.expectText("If you feel dizzy");
     await closeSos();
     await app.expectText("Did you smoke?");
-    await page.keyboard.press("Escape");
-    await app.waitUntilOverlaysClose();
+    await app.dismissWithEscape();
   }
   expect((await app.exportBackup()).cravingEvents).toMatchObject([{ smoked: null }, { smoked: null }]);
 });

@@ -39,6 +39,13 @@ export class AppDriver {
     await this.getById("dialog-confirm").click();
   }
 
+  /** React Native Web's Modal starts handling Escape when it takes the focus, one frame after it appears. */
+  async dismissWithEscape() {
+    await expect(this.page.locator("[role=dialog]:focus-within")).toHaveCount(1);
+    await this.page.keyboard.press("Escape");
+    await this.waitUntilOverlaysClose();
+  }
+
   async waitUntilOverlaysClose() {
     await expect(this.page.locator("[aria-modal]")).toHaveCount(0);
   }

@@ -4,6 +4,8 @@ import initSqlJs from "sql.js";
 
 /** expo-sqlite prefixes each file in its pool with a header that holds the file's name. */
 const POOL_HEADER_BYTES = 4096;
+/** The empty icon stops the browser from requesting /favicon.ico. */
+const BLANK_PAGE = '<link rel="icon" href="data:," />';
 
 export function setPageVisibility(page, state) {
   return page.evaluate((value) => {
@@ -48,7 +50,8 @@ export async function listTableRowCounts(page) {
 
 /** Closes the app, then overwrites the database from `offset` with `bytes`. */
 export async function overwriteDatabaseBytes(page, offset, bytes) {
-  await page.goto("/metadata.json");
+  await page.route("/blank", (route) => route.fulfill({ contentType: "text/html", body: BLANK_PAGE }));
+  await page.goto("/blank");
   const { name } = await readDatabaseFile(page);
   await expect(() =>
     page.evaluate(

@@ -38,7 +38,7 @@ async function tourOnboarding(app, inspect) {
   await inspect("onboarding-form");
   await app.clickButton(/^Currency:/);
   await inspect("currency-picker");
-  await app.page.keyboard.press("Escape");
+  await app.dismissWithEscape();
   await app.getField("Pack price").fill("8,50");
   await app.clickButton("Save");
   await app.expectText("day streak");
