@@ -22,47 +22,54 @@ export interface LedgerMonth {
   entries: LedgerEntry[];
 }
 
-function listEntries({ days, today, currency }: Summary): LedgerEntry[] {
+/** Returns the change that takes effect on `days[index]`, which is in a saving period, or null when none does. */
+function getChangeKind(days: DayRecord[], index: number): LedgerEntry["kind"] | null {
+  const { period, revision } = days[index];
+  const previous: DayRecord | undefined = days[index - 1];
+  if (previous?.period !== period) {
+    const isQuitDay = (day: DayRecord): boolean => day.period?.mode === "quit";
+    return period?.mode === "quit" && days.findIndex(isQuitDay) < index ? "newAttempt" : "periodStart";
+  }
+  if (previous.revision === revision) return null;
+  return Object.keys(getChangedHabitValues(previous.revision, revision)).length > 0 ? "revision" : null;
+}
+
+/** Returns the entries of `days[index]`, newest first. */
+function listDayEntries({ days, today, currency }: Summary, index: number): LedgerEntry[] {
+  const day = days[index];
+  const { carriedAmount, period, periodBalance } = day;
+  const openingBalance = days[index - 1]?.period === period ? days[index - 1].periodBalance : 0;
+  const getTotal = (balance: number): MinorUnits => toMinorUnits(carriedAmount + balance, currency);
+  const getSaved = (balance: number): MinorUnits =>
+    toMinorUnits(getSavedAmount({ carriedAmount, periodBalance: balance }), currency);
+  const [savedBefore, savedAfter] = [getSaved(openingBalance), getSaved(periodBalance)];
+
   const entries: LedgerEntry[] = [];
-  let [runningTotal, saved, hasQuitBefore] = [0, 0, false];
-  const addEntry = (kind: LedgerEntry["kind"], day: DayRecord, nextTotal = runningTotal, nextSaved = saved): void => {
-    entries.push({ kind, day, amount: nextTotal - runningTotal, savedBefore: saved, savedAfter: nextSaved });
-    runningTotal = nextTotal;
-    saved = nextSaved;
-  };
-
-  days.forEach((day, index) => {
-    if (!isSavingPeriod(day.period)) return;
-    const isQuit = day.period?.mode === "quit";
-    const previous: DayRecord | undefined = days[index - 1];
-    if (previous?.period !== day.period) {
-      addEntry(isQuit && hasQuitBefore ? "newAttempt" : "periodStart", day);
-      hasQuitBefore ||= isQuit;
-    } else if (
-      previous.revision !== day.revision &&
-      Object.keys(getChangedHabitValues(previous.revision, day.revision)).length > 0
-    ) {
-      addEntry("revision", day);
-    }
-
-    const unflooredTotal = toMinorUnits(day.carriedAmount + day.periodBalance, currency);
-    addEntry(day === today ? "today" : "day", day, unflooredTotal, toMinorUnits(getSavedAmount(day), currency));
-    if (days[index + 1]?.period !== day.period && runningTotal < saved) addEntry("floor", day, saved);
-  });
+  const floorAmount = days[index + 1]?.period === period ? 0 : savedAfter - getTotal(periodBalance);
+  if (floorAmount > 0) entries.push({ kind: "floor", day, amount: floorAmount, savedBefore: savedAfter, savedAfter });
+  const amount = getTotal(periodBalance) - getTotal(openingBalance);
+  entries.push({ kind: day === today ? "today" : "day", day, amount, savedBefore, savedAfter });
+  const changeKind = getChangeKind(days, index);
+  if (changeKind) entries.push({ kind: changeKind, day, amount: 0, savedBefore, savedAfter: savedBefore });
   return entries;
 }
 
-/** Itemizes Saved by month and day, newest first. */
-export function buildLedger(summary: Summary): LedgerMonth[] {
+/** Itemizes Saved by month and day, newest first, for at most `maxMonthCount` months that have entries. */
+export function buildLedger(summary: Summary, maxMonthCount = Infinity): LedgerMonth[] {
   const months: LedgerMonth[] = [];
-  for (const entry of listEntries(summary).reverse()) {
+  for (let index = summary.days.length - 1; index >= 0; index--) {
+    const { date, period } = summary.days[index];
+    if (!isSavingPeriod(period)) continue;
     let current = months.at(-1);
-    if (!current || entry.day.date < current.month) {
-      current = { month: getStartOfMonth(entry.day.date), total: 0, entries: [] };
+    if (!current || date < current.month) {
+      if (months.length === maxMonthCount) break;
+      current = { month: getStartOfMonth(date), total: 0, entries: [] };
       months.push(current);
     }
-    current.total += entry.amount;
-    current.entries.push(entry);
+    for (const entry of listDayEntries(summary, index)) {
+      current.total += entry.amount;
+      current.entries.push(entry);
+    }
   }
   return months;
 }

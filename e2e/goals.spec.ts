@@ -96,6 +96,17 @@ test("the daily list explains each amount and names its goal", async ({ app }) =
   });
 });
 
+test("Daily savings scrolls back to the first day of a long history", async ({ app, page }) => {
+  await openGoals(app, buildBackup({ trackingPeriods: [buildPeriod("quit", "2026-06-20")] }));
+  await app.getById("ledger-open").click();
+  await app.getById("ledger-row").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await page.getByText("You quit").count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await expect(app.getById("ledger-month").last()).toHaveText(/June 2026\s*\+€93.50/);
+});
+
 const savingsGoals = buildGoals({ Book: 85 });
 const MODE_CASES = {
   "a reducer": [

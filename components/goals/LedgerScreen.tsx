@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, EmptyState, ScreenFrame, ScreenList, Text } from "@/components/ui";
 import { buildLedger, type LedgerEntry, type LedgerMonth } from "@/domain/ledger";
@@ -6,6 +6,8 @@ import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
 import { formatMoney } from "@/i18n/format";
 import { LedgerEntryRow, LedgerMonthRow } from "./LedgerRows";
+
+const INITIAL_MONTH_COUNT = 3;
 
 type LedgerItem = LedgerMonth | LedgerEntry;
 
@@ -16,10 +18,12 @@ function getItemKey(item: LedgerItem): string {
 export function LedgerScreen(): ReactNode {
   const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
-  const items = useMemo(
-    () => buildLedger(summary).flatMap((month): LedgerItem[] => [month, ...month.entries]),
-    [summary]
-  );
+  const [maxMonthCount, setMaxMonthCount] = useState(INITIAL_MONTH_COUNT);
+  const months = useMemo(() => buildLedger(summary, maxMonthCount), [summary, maxMonthCount]);
+  const items = months.flatMap((month): LedgerItem[] => [month, ...month.entries]);
+  const loadEarlierMonths = (): void => {
+    if (months.length === maxMonthCount) setMaxMonthCount(2 * maxMonthCount);
+  };
   const header =
     items.length === 0 ? (
       <EmptyState icon="coins" title={t("ledger.emptyTitle")} body={t("ledger.emptyBody")} />
@@ -35,6 +39,8 @@ export function LedgerScreen(): ReactNode {
         data={items}
         keyExtractor={getItemKey}
         ListHeaderComponent={header}
+        onEndReached={loadEarlierMonths}
+        onEndReachedThreshold={2}
         renderItem={({ item }) => ("month" in item ? <LedgerMonthRow month={item} /> : <LedgerEntryRow entry={item} />)}
       />
     </ScreenFrame>
