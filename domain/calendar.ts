@@ -48,18 +48,11 @@ function fromDayNumber(dayNumber: number): LocalDate {
   return toInstant(dayNumber * DAY_MS).slice(0, 10);
 }
 
-// Every write summarizes the same range of dates, so the last range is kept.
-let cachedRange: readonly LocalDate[] = [];
-
-/** Returns each date from `firstDate` through `lastDate`. */
-export function listDates(firstDate: LocalDate, lastDate: LocalDate): readonly LocalDate[] {
-  if (cachedRange[0] !== firstDate || cachedRange.at(-1) !== lastDate) {
-    const firstNumber = toDayNumber(firstDate);
-    cachedRange = Array.from({ length: toDayNumber(lastDate) - firstNumber + 1 }, (_, index) =>
-      fromDayNumber(firstNumber + index)
-    );
-  }
-  return cachedRange;
+/** Returns each date from `firstDate` through `lastDate`, or none when `lastDate` is earlier. */
+export function listDates(firstDate: LocalDate, lastDate: LocalDate): LocalDate[] {
+  const firstNumber = toDayNumber(firstDate);
+  const length = Math.max(0, toDayNumber(lastDate) - firstNumber + 1);
+  return Array.from({ length }, (_, index) => fromDayNumber(firstNumber + index));
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

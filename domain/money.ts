@@ -33,6 +33,10 @@ export class CompensatedSum {
     this.sum = nextSum;
   }
 
+  clone(): CompensatedSum {
+    return Object.assign(new CompensatedSum(), this);
+  }
+
   get total(): number {
     return this.sum + this.compensation;
   }

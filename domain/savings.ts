@@ -33,6 +33,13 @@ export class SavingsAccumulator implements SavingsPosition {
     this.deferredAmount = credit - debit - immediateAmount;
   }
 
+  clone(): SavingsAccumulator {
+    return Object.assign<SavingsAccumulator, object>(new SavingsAccumulator(), {
+      ...this,
+      balance: this.balance.clone(),
+    });
+  }
+
   get periodBalance(): number {
     return this.balance.total;
   }

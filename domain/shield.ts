@@ -21,6 +21,10 @@ export function findShieldAttempt(attempts: ShieldAttempt[], slipDate: LocalDate
   return attempts.find((attempt) => attempt.slipDate === slipDate);
 }
 
+export function getShieldedDates(attempts: ShieldAttempt[]): Set<LocalDate> {
+  return new Set(attempts.filter((attempt) => attempt.completedDate).map((attempt) => attempt.slipDate));
+}
+
 export function getShieldProgress(attempts: ShieldAttempt[], slipDate: LocalDate): ShieldProgress {
   return findShieldAttempt(attempts, slipDate) ?? EMPTY_SHIELD_PROGRESS;
 }

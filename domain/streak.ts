@@ -6,16 +6,21 @@ import { getShieldDenial } from "./shield";
 
 /** Folds consecutive day records into the streak and the open shield offers. */
 export class StreakAccumulator {
-  streakDays = 0;
-  shieldedDaysInStreak = 0;
-  longestStreakDays = 0;
+  streakDays: number;
+  shieldedDaysInStreak: number;
+  longestStreakDays: number;
   shieldableDays: DayRecord[] = [];
   private readonly yesterday: LocalDate;
 
+  /** `start` supplies the initial counts. It must end before yesterday, where no offer is open. */
   constructor(
     private readonly history: History,
-    private readonly today: LocalDate
+    private readonly today: LocalDate,
+    start?: StreakAccumulator
   ) {
+    this.streakDays = start?.streakDays ?? 0;
+    this.shieldedDaysInStreak = start?.shieldedDaysInStreak ?? 0;
+    this.longestStreakDays = start?.longestStreakDays ?? 0;
     this.yesterday = addDays(today, -1);
   }
 

@@ -1,17 +1,11 @@
-import type { DayRecord, History, Summary } from "@/types/history";
+import type { History, Summary } from "@/types/history";
 import type { LocalDate } from "@/types/model";
-import { listDates } from "./calendar";
-import { createDayRecord } from "./dayStatus";
+import { createCheckpoint, isCheckpointValid, resumeFromCheckpoint, type Checkpoint } from "./checkpoint";
 import { getLungScore, getRecentAverage } from "./lungScore";
-import { CompensatedSum, getBaselineCost, toMinorUnits } from "./money";
-import { isDateInPeriod } from "./periods";
-import { getSavedAmount, SavingsAccumulator } from "./savings";
-import { StreakAccumulator } from "./streak";
+import { CompensatedSum, toMinorUnits } from "./money";
+import { getSavedAmount } from "./savings";
 
-function getFirstDate(history: History, today: LocalDate): LocalDate {
-  const dates = [history.periods[0].startDate, ...history.dayTotals.keys(), ...history.markedDates];
-  return dates.reduce((earliest, date) => (date < earliest ? date : earliest), today);
-}
+const checkpointsBySummary = new WeakMap<Summary, Checkpoint>();
 
 function getSpentAmount(history: History): number {
   const spent = new CompensatedSum();
@@ -19,39 +13,19 @@ function getSpentAmount(history: History): number {
   return spent.total;
 }
 
-/** Derives every figure in one pass over the dates up to `today`. */
-export function summarizeHistory(history: History, today: LocalDate): Summary {
-  const { currency, periods, revisions, shieldAttempts } = history;
-  const shieldedDates = new Set(
-    shieldAttempts.filter((attempt) => attempt.completedDate).map((attempt) => attempt.slipDate)
-  );
-  const streak = new StreakAccumulator(history, today);
-  const money = new SavingsAccumulator();
-  const cigarettes = new SavingsAccumulator();
-  const days: DayRecord[] = [];
-  let [periodIndex, revisionIndex, smokeFreeDays, shieldedDays] = [0, 0, 0, 0];
+/**
+ * Derives every figure in one pass over the dates up to `today`. `previous` never changes the result: it lets the
+ * pass skip the dates before yesterday when their facts are the same.
+ */
+export function summarizeHistory(history: History, today: LocalDate, previous?: Summary): Summary {
+  const cached = previous && checkpointsBySummary.get(previous);
+  const checkpoint = cached && isCheckpointValid(cached, history, today) ? cached : createCheckpoint(history, today);
+  const { days, streak, money, cigarettes, smokeFreeDays, shieldedDays } = resumeFromCheckpoint(checkpoint, history);
 
-  for (const date of listDates(getFirstDate(history, today), today)) {
-    while (periodIndex + 1 < periods.length && periods[periodIndex + 1].startDate <= date) periodIndex++;
-    while (revisionIndex + 1 < revisions.length && revisions[revisionIndex + 1].effectiveDate <= date) revisionIndex++;
-    const period = isDateInPeriod(date, periods[periodIndex]) ? periods[periodIndex] : null;
-    const revision = revisions[revisionIndex];
-    const isToday = date === today;
-
-    const day = createDayRecord(history, { date, period, revision, isToday, isShielded: shieldedDates.has(date) });
-    streak.addDay(day);
-    money.addDay(period, isToday, getBaselineCost(revision), day.cost);
-    cigarettes.addDay(period, isToday, revision.baselinePerDay, day.count);
-    day.carriedAmount = money.carriedAmount;
-    day.periodBalance = money.periodBalance;
-    if (day.status === "smokeFree") smokeFreeDays++;
-    if (day.status === "shielded") shieldedDays++;
-    days.push(day);
-  }
-
+  const { currency } = history;
   const todayRecord = days[days.length - 1];
   const saved = toMinorUnits(getSavedAmount(money), currency);
-  return {
+  const summary: Summary = {
     currency,
     days,
     today: todayRecord,
@@ -69,4 +43,6 @@ export function summarizeHistory(history: History, today: LocalDate): Summary {
     recentAverage: getRecentAverage(days, days.length - 1, todayRecord.period),
     lungScore: getLungScore(days, smokeFreeDays + shieldedDays),
   };
+  checkpointsBySummary.set(summary, checkpoint);
+  return summary;
 }

@@ -10,7 +10,7 @@ import type { AppData } from "./appContext";
 /** Adds the derived figures, reusing those of `previous` whose inputs are unchanged. */
 export function deriveFigures(data: UserData, today: LocalDate, previous?: AppData): AppData {
   const isSummaryCurrent = previous?.history === data.history && previous.summary.today.date === today;
-  const summary = isSummaryCurrent ? previous.summary : summarizeHistory(data.history, today);
+  const summary = isSummaryCurrent ? previous.summary : summarizeHistory(data.history, today, previous?.summary);
   const goalPlan =
     isSummaryCurrent && previous.goals === data.goals
       ? previous.goalPlan

@@ -24,16 +24,13 @@ export function changeProfile(context: AppContext, change: ProfileChange): Promi
     const { history, repricing } = applyProfileChange(data.history, change, today, await generateId(transaction));
     if (repricing) await repriceLogs(transaction, repricing);
 
-    const summary = summarizeHistory(history, today);
+    const corrected = isCorrection(change, today) ? summarizeHistory(history, today) : data.summary;
     const quitAt = getQuitAt(history.periods);
     const isNewQuitDate = quitAt !== null && quitAt !== getQuitAt(data.history.periods);
     const answersAbsence = change.type === "newPeriod" && change.relapseDate !== undefined;
     return {
       history,
-      goals:
-        isCorrection(change, today) && summary.saved < data.summary.saved
-          ? reopenUnfundedGoals(data.goals, summary)
-          : data.goals,
+      goals: corrected.saved < data.summary.saved ? reopenUnfundedGoals(data.goals, corrected) : data.goals,
       milestoneChecks: isNewQuitDate
         ? filterReadyChecks(getMinutesSinceQuit(history.periods, Date.parse(now)), data.milestoneChecks)
         : data.milestoneChecks,

@@ -11,6 +11,7 @@ import {
   PROPERTY_NOW,
   PROPERTY_OPTIONS,
 } from "@/test/arbitraries";
+import { buildCompletedShield } from "@/test/builders";
 import { launchWithBackup } from "@/test/TestApp";
 import { undoLastLog } from "../logActions";
 import { changeProfile } from "../profileActions";
@@ -67,6 +68,26 @@ test("a relaunch loads exactly what was in memory", () =>
     expect((await app.launchAt(PROPERTY_NOW)).data).toEqual(data);
   }));
 
+test("a summary resumed from any other equals one computed from the start", () =>
+  checkProperty(fc.tuple(datesArbitrary, dateArbitrary, priceArbitrary), async (app, [dates, markDate, packPrice]) => {
+    const states = [app.data];
+    for (const date of dates) states.push(await app.logCigarette(date));
+    const { history } = app.data;
+    const today = app.summary.today.date;
+    const variants = [
+      ...states.map((state) => [state.history, today]),
+      [history, addDays(today, 1)],
+      [{ ...history, markedDates: new Set([markDate]) }, today],
+      [{ ...history, shieldAttempts: dates.map(buildCompletedShield) }, today],
+      [{ ...history, periods: history.periods.slice(-1) }, today],
+      [{ ...history, revisions: history.revisions.map((revision) => ({ ...revision, packPrice })) }, today],
+    ];
+    const expected = variants.map(([variant, date]) => summarizeHistory(variant, date));
+    for (const previous of expected) {
+      expect(variants.map(([variant, date]) => summarizeHistory(variant, date, previous))).toEqual(expected);
+    }
+  }));
+
 test("open goals never hold more than max(0, Saved − reached targets)", () =>
   checkProperty(datesArbitrary, async (app, dates) => {
     await logDates(app, dates);
@@ -87,6 +108,7 @@ test("the daily rows and the month totals sum to Saved", () =>
     await logDates(app, dates);
     expect(sumBy(listEntries(app.summary), "amount")).toBe(app.summary.saved);
     expect(sumBy(buildLedger(app.summary), "total")).toBe(app.summary.saved);
+    expect(buildLedger(app.summary, 1)).toEqual(buildLedger(app.summary).slice(0, 1));
   }));
 
 test("a price change from today alters no earlier day", () =>
