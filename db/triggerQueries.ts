@@ -10,31 +10,31 @@ export interface TriggerCounts {
 }
 
 interface GroupRow {
+  source: "log" | "craving";
   trigger: Trigger | null;
   count: number;
 }
 
-function hasTrigger(row: GroupRow): row is TriggerCount {
-  return row.trigger !== null && row.count > 0;
+function toTriggerCounts(rows: GroupRow[]): TriggerCount[] {
+  return rows.flatMap(({ trigger, count }) => (trigger !== null && count > 0 ? [{ trigger, count }] : []));
 }
 
 export async function selectTriggerCounts(executor: SqlExecutor, today: LocalDate): Promise<TriggerCounts> {
   // Subtracting the few logs dated after `today` lets the main scan use the trigger index alone.
-  const logQuery = executor.queryRows<GroupRow>(
-    `SELECT "trigger", sum(count) AS count FROM (
-       SELECT "trigger", count(*) AS count FROM cigaretteLogs GROUP BY 1
+  const rows = await executor.queryRows<GroupRow>(
+    `SELECT source, "trigger", sum(count) AS count FROM (
+       SELECT 'log' AS source, "trigger", count(*) AS count FROM cigaretteLogs GROUP BY "trigger"
        UNION ALL
-       SELECT "trigger", -1 FROM cigaretteLogs INDEXED BY cigaretteLogsByDate WHERE localDate > ?
-     ) GROUP BY 1`,
+       SELECT 'log', "trigger", -1 FROM cigaretteLogs INDEXED BY cigaretteLogsByDate WHERE localDate > ?
+       UNION ALL
+       SELECT 'craving', "trigger", count(*) FROM cravingEvents GROUP BY "trigger"
+     ) GROUP BY source, "trigger"`,
     [today]
   );
-  const cravingQuery = executor.queryRows<GroupRow>(
-    `SELECT "trigger", count(*) AS count FROM cravingEvents GROUP BY 1`
-  );
-  const [logs, cravings] = await Promise.all([logQuery, cravingQuery]);
+  const cravings = rows.filter((row) => row.source === "craving");
   return {
-    logs: logs.filter(hasTrigger),
-    cravings: cravings.filter(hasTrigger),
+    logs: toTriggerCounts(rows.filter((row) => row.source === "log")),
+    cravings: toTriggerCounts(cravings),
     cravingCount: cravings.reduce((sum, row) => sum + row.count, 0),
   };
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ShieldCard } from "@/components/shield/ShieldCard";
 import { Button, Column, ErrorMessage, PromptCard } from "@/components/ui";
@@ -31,7 +31,8 @@ function SlipRunCard(): ReactNode {
 
 /** The open shield offers, or why the latest slip has none, and the prompt after a run of slips. */
 export function RecentSlips(): ReactNode {
-  const summary = useAppData((data) => data.summary);
+  // The Log sheet still covers a new offer, so the offer mounts after the new count is painted.
+  const summary = useDeferredValue(useAppData((data) => data.summary));
   const dismissedRunDate = useAppData((data) => data.device.dismissedSlipRunDate);
   const slips = summary.days.slice(-2).filter((day) => day.status === "slip");
   const offers = slips.filter((day) => !day.shieldDenial);

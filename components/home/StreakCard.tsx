@@ -1,53 +1,84 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 import { getStatusBadge, getStatusKey } from "@/components/day/dayLabels";
 import { DayMarkButton } from "@/components/day/DayMarkButton";
 import { describeMark } from "@/components/day/describeMark";
 import { Badge, Card, Column, Icon, Notice, Row, Text } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
 import { formatNumber } from "@/i18n/format";
-import type { Summary } from "@/types/history";
 import { TodayCounter } from "./TodayCounter";
 
-function StreakFacts({ summary }: { summary: Summary }): ReactNode {
+function StreakCount(): ReactNode {
   const { t } = useTranslation();
-  const { streakDays, shieldedDaysInStreak, longestStreakDays, smokeFreeDays, cigarettesNotSmoked } = summary;
+  const streakDays = useAppData((data) => data.summary.streakDays);
+  return (
+    <Text variant="title">
+      <Text variant="hero" testID="streak-days">
+        {streakDays}
+      </Text>{" "}
+      {t("home.streak")}
+    </Text>
+  );
+}
+
+function TodayBadge(): ReactNode {
+  const statusKey = useAppData((data) => getStatusKey(data.summary.today));
+  return <Badge {...getStatusBadge(statusKey)} />;
+}
+
+function StreakFacts(): ReactNode {
+  const { t } = useTranslation();
+  const { streakDays, shieldedDays, longestStreakDays, smokeFreeDays, notSmokedCount, isPending, mode } = useAppData(
+    useShallow(({ summary }) => ({
+      streakDays: summary.streakDays,
+      shieldedDays: summary.shieldedDaysInStreak,
+      longestStreakDays: summary.longestStreakDays,
+      smokeFreeDays: summary.smokeFreeDays,
+      notSmokedCount: summary.cigarettesNotSmoked,
+      isPending: summary.today.status === "pending",
+      mode: summary.mode,
+    }))
+  );
   const hasRestarted = longestStreakDays > streakDays || smokeFreeDays > streakDays;
   const facts = [
-    shieldedDaysInStreak > 0 && t("home.shieldedDays", { count: shieldedDaysInStreak }),
+    shieldedDays > 0 && t("home.shieldedDays", { count: shieldedDays }),
     hasRestarted && t("home.longestStreak", { count: longestStreakDays }),
     hasRestarted && smokeFreeDays > 0 && t("home.smokeFreeDays", { count: smokeFreeDays }),
-    cigarettesNotSmoked > 0 && t("home.notSmoked", { amount: formatNumber(cigarettesNotSmoked) }),
+    notSmokedCount > 0 && t("home.notSmoked", { amount: formatNumber(notSmokedCount) }),
   ].filter(Boolean);
-  if (facts.length === 0 && summary.today.status !== "pending") return null;
+  if (facts.length === 0 && !isPending) return null;
   return (
     <Row gap="xs">
-      {shieldedDaysInStreak > 0 && <Icon name="shieldCheck" size={16} color="info" />}
-      <Text variant="caption">{facts.join(" · ") || t(`home.firstDay.${summary.mode ?? "contemplate"}`)}</Text>
+      {shieldedDays > 0 && <Icon name="shieldCheck" size={16} color="info" />}
+      <Text variant="caption">{facts.join(" · ") || t(`home.firstDay.${mode ?? "contemplate"}`)}</Text>
     </Row>
   );
 }
 
+function TodayMark(): ReactNode {
+  const today = useAppData((data) => data.summary.today);
+  const message = useAppData((data) => data.summary.today.status === "smokeFree" && describeMark(data));
+  return (
+    <>
+      {message && <Notice tone="primary" icon="circleCheck" message={message} />}
+      <DayMarkButton day={today} usesTapDate />
+    </>
+  );
+}
+
+/** Each part selects its own figures, so that a log renders only the parts that it changes. */
 export function StreakCard(): ReactNode {
-  const { t } = useTranslation();
-  const summary = useAppData((data) => data.summary);
-  const markMessage = useAppData((data) => data.summary.today.status === "smokeFree" && describeMark(data));
   return (
     <Card>
       <Column gap="none">
         <Row spread wrap alignTop>
-          <Text variant="title">
-            <Text variant="hero" testID="streak-days">
-              {summary.streakDays}
-            </Text>{" "}
-            {t("home.streak")}
-          </Text>
-          <Badge {...getStatusBadge(getStatusKey(summary.today))} />
+          <StreakCount />
+          <TodayBadge />
         </Row>
-        <StreakFacts summary={summary} />
+        <StreakFacts />
       </Column>
-      {markMessage && <Notice tone="primary" icon="circleCheck" message={markMessage} />}
-      <DayMarkButton day={summary.today} usesTapDate />
+      <TodayMark />
       <TodayCounter />
     </Card>
   );

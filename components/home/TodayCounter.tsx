@@ -10,15 +10,38 @@ import { formatDate, formatTime } from "@/i18n/format";
 import { undoLastLog } from "@/store/logActions";
 import { showToast } from "@/store/overlayActions";
 
+function TodayCount(): ReactNode {
+  const { t } = useTranslation();
+  const today = useAppData((data) => data.summary.today);
+  const nextTarget = useAppData((data) => getLatestTarget(data.history.revisions));
+  const target = getDayTarget(today);
+  const mode = today.period?.mode;
+  return (
+    <>
+      <Text variant="strong">
+        <Text variant={mode === "quit" ? "strong" : "heading"} testID="today-count">
+          {today.count}
+        </Text>{" "}
+        {target === null ? t("home.todayCount", { count: today.count }) : t("home.todayOfTarget", { target })}
+      </Text>
+      {mode === "reduce" && nextTarget !== null && nextTarget !== target && (
+        <Text variant="caption">{t("home.targetTomorrow", { target: nextTarget })}</Text>
+      )}
+    </>
+  );
+}
+
+function UndoButton({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const canUndo = useAppData((data) => data.undoableLog !== null);
+  return <IconButton icon="undo" label={t("home.undo")} testID="log-undo" disabled={!canUndo} onPress={onPress} />;
+}
+
 export function TodayCounter(): ReactNode {
   const { t } = useTranslation();
   const context = useAppContext();
-  const today = useAppData((data) => data.summary.today);
-  const canUndo = useAppData((data) => data.undoableLog !== null);
-  const nextTarget = useAppData((data) => getLatestTarget(data.history.revisions));
+  const mode = useAppData((data) => data.summary.mode);
   const undo = useAction(undoLastLog);
-  const target = getDayTarget(today);
-  const mode = today.period?.mode;
 
   const undoLog = async (): Promise<void> => {
     const log = (await undo.run())?.value;
@@ -29,17 +52,9 @@ export function TodayCounter(): ReactNode {
     <>
       <Row>
         <Column gap="none" fill>
-          <Text variant="strong">
-            <Text variant={mode === "quit" ? "strong" : "heading"} testID="today-count">
-              {today.count}
-            </Text>{" "}
-            {target === null ? t("home.todayCount", { count: today.count }) : t("home.todayOfTarget", { target })}
-          </Text>
-          {mode === "reduce" && nextTarget !== null && nextTarget !== target && (
-            <Text variant="caption">{t("home.targetTomorrow", { target: nextTarget })}</Text>
-          )}
+          <TodayCount />
         </Column>
-        <IconButton icon="undo" label={t("home.undo")} testID="log-undo" disabled={!canUndo} onPress={undoLog} />
+        <UndoButton onPress={undoLog} />
         <IconButton
           icon="plus"
           variant={mode === "quit" ? "secondary" : "primary"}

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, EmptyState, ListRow, QueryView, Screen } from "@/components/ui";
+import { BelowFold, Card, EmptyState, ListRow, QueryView, Screen } from "@/components/ui";
 import type { TriggerCounts } from "@/db/triggerQueries";
 import { useAppData } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
@@ -10,20 +10,10 @@ import { DailyChartCard } from "./DailyChartCard";
 import { TriggerRanking } from "./TriggerRanking";
 import { WeeklySpendingCard } from "./WeeklySpendingCard";
 
-function TriggerCards({ counts, hasLogs }: { counts: TriggerCounts; hasLogs: boolean }): ReactNode {
+function CravingCards({ counts }: { counts: TriggerCounts }): ReactNode {
   const { t } = useTranslation();
-  if (!hasLogs && counts.cravingCount === 0)
-    return <EmptyState icon="chartColumn" title={t("stats.emptyTitle")} body={t("stats.empty")} />;
   return (
     <>
-      {hasLogs && (
-        <TriggerRanking
-          title={t("stats.logTriggers")}
-          caption={t(counts.logs.length > 0 ? "stats.logTriggersBasis" : "stats.logTriggersEmpty")}
-          counts={counts.logs}
-          rowTestID="trigger-row"
-        />
-      )}
       {counts.cravings.length > 0 && (
         <TriggerRanking
           title={t("stats.cravingTriggers")}
@@ -42,6 +32,26 @@ function TriggerCards({ counts, hasLogs }: { counts: TriggerCounts; hasLogs: boo
           />
         </Card>
       )}
+    </>
+  );
+}
+
+function TriggerCards({ counts, hasLogs }: { counts: TriggerCounts; hasLogs: boolean }): ReactNode {
+  const { t } = useTranslation();
+  if (!hasLogs && counts.cravingCount === 0)
+    return <EmptyState icon="chartColumn" title={t("stats.emptyTitle")} body={t("stats.empty")} />;
+  if (!hasLogs) return <CravingCards counts={counts} />;
+  return (
+    <>
+      <TriggerRanking
+        title={t("stats.logTriggers")}
+        caption={t(counts.logs.length > 0 ? "stats.logTriggersBasis" : "stats.logTriggersEmpty")}
+        counts={counts.logs}
+        rowTestID="trigger-row"
+      />
+      <BelowFold>
+        <CravingCards counts={counts} />
+      </BelowFold>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorToken } from "@/constants/colors";
 import { TypeScale, type TextVariant } from "@/constants/typeScale";
@@ -11,7 +11,14 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2;
 }
 
-export function Text({ variant = "body", color, centered, headingLevel, style, ...props }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = "body",
+  color,
+  centered,
+  headingLevel,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const styles = useStyles();
   const defaultColor = variant === "caption" || variant === "label" ? "onSurfaceVariant" : "onSurface";
   return (
@@ -22,4 +29,4 @@ export function Text({ variant = "body", color, centered, headingLevel, style, .
       {...props}
     />
   );
-}
+});
