@@ -1,5 +1,5 @@
 import type { DeviceState, Instant } from "@/types/model";
-import { MINUTE_MS, SECOND_MS } from "./calendar";
+import { MINUTE_MS, SECOND_MS, toInstant } from "./calendar";
 
 export const DELAY_SECONDS = 300;
 export const PEAK_START_SECONDS = 180;
@@ -50,6 +50,17 @@ export function isEpisodeActive(
   nowMs: number
 ): boolean {
   return activeCravingId !== null && [cravingUpdatedAt, timerEndsAt].some((at) => isWithinEpisodeTimeout(at, nowMs));
+}
+
+export function getTimerEnd(startMs: number): Instant {
+  return toInstant(startMs + DELAY_SECONDS * SECOND_MS);
+}
+
+/** After a clock is set backward, limits `endsAt` to one round from `nowMs`, or to null beyond the episode timeout. */
+export function clampTimerEnd(endsAt: Instant | null, nowMs: number): Instant | null {
+  const latestEnd = getTimerEnd(nowMs);
+  if (endsAt === null || endsAt <= latestEnd) return endsAt;
+  return isWithinEpisodeTimeout(endsAt, nowMs) ? latestEnd : null;
 }
 
 export function isTimerRunning({ timerEndsAt }: DeviceState, nowMs: number): boolean {

@@ -1,7 +1,7 @@
 import { generateId } from "@/db/generateId";
 import { repositories } from "@/db/repositories";
-import { SECOND_MS, toInstant, toLocalHour } from "@/domain/calendar";
-import { DELAY_SECONDS, isEpisodeActive, isTimerRunning, NO_EPISODE } from "@/domain/cravingTimer";
+import { toLocalHour } from "@/domain/calendar";
+import { getTimerEnd, isEpisodeActive, isTimerRunning, NO_EPISODE } from "@/domain/cravingTimer";
 import type { CravingEvent, CravingTool, DeviceState } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch, type WriteScope } from "./commit";
@@ -62,7 +62,7 @@ export async function startDelayTimer(context: AppContext): Promise<void> {
       activeCraving: { ...activeCraving, toolUsed: "delay" },
       device: {
         ...device,
-        timerEndsAt: toInstant(nowMs + DELAY_SECONDS * SECOND_MS),
+        timerEndsAt: getTimerEnd(nowMs),
         timerRound: device.timerRound + 1,
       },
     };

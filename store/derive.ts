@@ -1,4 +1,5 @@
 import { detectAbsence } from "@/domain/checkIns";
+import { clampTimerEnd } from "@/domain/cravingTimer";
 import { planGoals } from "@/domain/goalPlan";
 import { reopenUnfundedGoals } from "@/domain/goals";
 import { isAttemptObsolete } from "@/domain/shield";
@@ -38,6 +39,11 @@ function stampReachedGoals(data: AppData, now: Instant): AppData {
   });
 }
 
+function clampTimer(data: AppData, now: Instant): AppData {
+  const timerEndsAt = clampTimerEnd(data.device.timerEndsAt, Date.parse(now));
+  return timerEndsAt === data.device.timerEndsAt ? data : applyPatch(data, { device: { ...data.device, timerEndsAt } });
+}
+
 function recordOpening(data: AppData): AppData {
   const { device, summary } = data;
   const today = summary.today.date;
@@ -57,5 +63,5 @@ function recordOpening(data: AppData): AppData {
 
 /** Updates the stored facts that follow from the figures. Returns `data` itself when none changes. */
 export function reconcileFacts(data: AppData, now: Instant): AppData {
-  return recordOpening(stampReachedGoals(removeObsoleteAttempts(data), now));
+  return recordOpening(stampReachedGoals(removeObsoleteAttempts(clampTimer(data, now)), now));
 }

@@ -38,6 +38,17 @@ test.each([
   expect((await app.exportJson()).cravingEvents).toHaveLength(eventCount);
 });
 
+test.each([
+  ["11:50:00", ["2027-01-04T11:55:00.000Z"]],
+  ["09:00:00", []],
+])("a clock set back to %s leaves the timer ends %j", async (time, expectedEnds) => {
+  const { app, notifier } = await launchWithTimer();
+  setNow(`2027-01-04T${time}Z`);
+  await app.runAction(resumeApp);
+  expect(app.data.device.timerEndsAt).toBe(expectedEnds[0] ?? null);
+  expect(Object.values(notifier.scheduled).map(({ fireAt }) => fireAt)).toEqual(expectedEnds);
+});
+
 test("a stopped round is repeated, and a finished one is followed by the next", async () => {
   const { app, notifier } = await launchWithTimer();
   await app.runAction(stopDelayTimer);
