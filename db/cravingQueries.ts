@@ -1,4 +1,9 @@
-import { RECENT_CRAVING_COUNT, type CravingAggregates, type Outcome } from "@/domain/cravingRecord";
+import {
+  RECENT_CRAVING_COUNT,
+  type CravingAggregates,
+  type CravingDuration,
+  type Outcome,
+} from "@/domain/cravingRecord";
 import type { SqlExecutor } from "./database";
 
 const OUTCOME_COLUMNS = "count(smoked) AS answeredCount, count(*) FILTER (WHERE smoked = 0) AS resistedCount";
@@ -11,23 +16,28 @@ export async function selectRecentOutcome(executor: SqlExecutor): Promise<Outcom
   return outcome;
 }
 
+export async function selectCravingDuration(executor: SqlExecutor): Promise<CravingDuration> {
+  const [duration] = await executor.queryRows<CravingDuration>(
+    `WITH durations AS MATERIALIZED (
+       SELECT unixepoch(endedAt) - unixepoch(at) AS seconds FROM cravingEvents WHERE smoked = 0 AND endedAt >= at
+     ), total AS (SELECT count(*) AS sampleCount FROM durations)
+     SELECT (SELECT sampleCount FROM total) AS sampleCount, coalesce(avg(seconds), 0) AS medianSeconds FROM (
+       SELECT seconds FROM durations ORDER BY seconds
+       LIMIT (SELECT 2 - sampleCount % 2 FROM total) OFFSET (SELECT (sampleCount - 1) / 2 FROM total)
+     )`
+  );
+  return duration;
+}
+
 export async function selectCravingAggregates(executor: SqlExecutor): Promise<CravingAggregates> {
-  const [byTool, byHour, [duration], [intensity]] = await Promise.all([
+  const [byTool, byHour, duration, [intensity]] = await Promise.all([
     executor.queryRows<CravingAggregates["byTool"][number]>(
       `SELECT toolUsed AS tool, ${OUTCOME_COLUMNS} FROM cravingEvents GROUP BY 1`
     ),
     executor.queryRows<CravingAggregates["byHour"][number]>(
       "SELECT localHour AS hour, count(*) AS count FROM cravingEvents GROUP BY 1"
     ),
-    executor.queryRows<CravingAggregates["duration"]>(
-      `WITH durations AS MATERIALIZED (
-         SELECT unixepoch(endedAt) - unixepoch(at) AS seconds FROM cravingEvents WHERE smoked = 0 AND endedAt >= at
-       ), total AS (SELECT count(*) AS sampleCount FROM durations)
-       SELECT (SELECT sampleCount FROM total) AS sampleCount, coalesce(avg(seconds), 0) AS medianSeconds FROM (
-         SELECT seconds FROM durations ORDER BY seconds
-         LIMIT (SELECT 2 - sampleCount % 2 FROM total) OFFSET (SELECT (sampleCount - 1) / 2 FROM total)
-       )`
-    ),
+    selectCravingDuration(executor),
     executor.queryRows<CravingAggregates["intensity"]>(
       `SELECT count(*) AS sampleCount, coalesce(avg(intensityBefore), 0) AS meanBefore,
          coalesce(avg(intensityAfter), 0) AS meanAfter

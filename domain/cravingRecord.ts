@@ -13,11 +13,16 @@ export interface Outcome {
   resistedCount: number;
 }
 
+/** Over the resisted events that have an end time. */
+export interface CravingDuration {
+  sampleCount: number;
+  medianSeconds: number;
+}
+
 export interface CravingAggregates {
   byTool: (Outcome & { tool: CravingEvent["toolUsed"] })[];
   byHour: { hour: number; count: number }[];
-  /** Over the resisted events that have an end time. */
-  duration: { sampleCount: number; medianSeconds: number };
+  duration: CravingDuration;
   /** Over the events rated at both the start and the end. */
   intensity: { sampleCount: number; meanBefore: number; meanAfter: number };
 }
@@ -26,7 +31,7 @@ export interface CravingRecord {
   eventCount: number;
   overall: Outcome | null;
   tools: (Outcome & { tool: CravingTool })[];
-  duration: CravingAggregates["duration"] | null;
+  duration: CravingDuration | null;
   intensity: CravingAggregates["intensity"] | null;
   /** The six-hour parts of the day with the most events; more than one on a tie. */
   hardestTime: { dayParts: DayPart[]; count: number } | null;
@@ -34,6 +39,10 @@ export interface CravingRecord {
 
 export function isOutcomeSupported(outcome: Outcome): boolean {
   return outcome.answeredCount >= MIN_SAMPLE_COUNT;
+}
+
+export function getSupportedFigure<Figure extends { sampleCount: number }>(figure: Figure): Figure | null {
+  return figure.sampleCount >= MIN_SAMPLE_COUNT ? figure : null;
 }
 
 export function buildCravingRecord({ byTool, byHour, duration, intensity }: CravingAggregates): CravingRecord {
@@ -53,8 +62,8 @@ export function buildCravingRecord({ byTool, byHour, duration, intensity }: Crav
         .filter((outcome) => outcome.tool === tool && isOutcomeSupported(outcome))
         .map((outcome) => ({ ...outcome, tool }))
     ),
-    duration: duration.sampleCount >= MIN_SAMPLE_COUNT ? duration : null,
-    intensity: intensity.sampleCount >= MIN_SAMPLE_COUNT ? intensity : null,
+    duration: getSupportedFigure(duration),
+    intensity: getSupportedFigure(intensity),
     hardestTime:
       maxCount >= MIN_SAMPLE_COUNT
         ? { dayParts: DAY_PARTS.filter((_, index) => partCounts[index] === maxCount), count: maxCount }

@@ -1,9 +1,15 @@
 /** Reads of the rows that are not kept in memory. */
-import { selectCravingAggregates, selectRecentOutcome } from "@/db/cravingQueries";
+import { selectCravingAggregates, selectCravingDuration, selectRecentOutcome } from "@/db/cravingQueries";
 import { selectLogsByDate } from "@/db/logQueries";
 import { repositories } from "@/db/repositories";
 import { selectTriggerCounts, type TriggerCounts } from "@/db/triggerQueries";
-import { buildCravingRecord, type CravingRecord, type Outcome } from "@/domain/cravingRecord";
+import {
+  buildCravingRecord,
+  getSupportedFigure,
+  type CravingDuration,
+  type CravingRecord,
+  type Outcome,
+} from "@/domain/cravingRecord";
 import type { CigaretteLog, LocalDate } from "@/types/model";
 import { getDatabase, type AppContext } from "./appContext";
 
@@ -21,6 +27,10 @@ export function loadTriggerCounts(context: AppContext, today: LocalDate): Promis
 
 export function loadRecentOutcome(context: AppContext): Promise<Outcome> {
   return selectRecentOutcome(getDatabase(context));
+}
+
+export async function loadCravingDuration(context: AppContext): Promise<CravingDuration | null> {
+  return getSupportedFigure(await selectCravingDuration(getDatabase(context)));
 }
 
 export async function loadCravingRecord(context: AppContext): Promise<CravingRecord> {

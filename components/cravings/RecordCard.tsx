@@ -7,7 +7,7 @@ import { isOutcomeSupported } from "@/domain/cravingRecord";
 import { useAppData } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
 import { formatMinutesAndSeconds } from "@/i18n/format";
-import { loadCravingRecord, loadRecentOutcome } from "@/store/queries";
+import { loadCravingDuration, loadRecentOutcome } from "@/store/queries";
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -22,7 +22,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export function RecordCard({ onOpen }: { onOpen?: () => void }): ReactNode {
   const { t } = useTranslation();
   const outcome = useQuery(loadRecentOutcome).value;
-  const duration = useQuery(loadCravingRecord).value?.duration;
+  const duration = useQuery(loadCravingDuration).value;
   const goalDistance = useAppData((data) => describeGoalDistance(data.goalPlan));
   // "0 of your last 3" would discourage in the middle of a craving. The history screen still shows it.
   const showsOutcome = outcome && isOutcomeSupported(outcome) && outcome.resistedCount > 0;
