@@ -1,10 +1,8 @@
 import { generateSampleBackup } from "@/dev/sampleData";
 import { buildBackup, buildLogs, THREE_DAYS_AFTER_QUIT } from "@/test/builders";
 import { AppDriver } from "./support/AppDriver";
-import { overwriteDatabaseBytes, readDatabaseFile, readStoredFiles } from "./support/browser";
+import { overwriteDatabaseBytes, readDatabaseFile, readStoredFiles, USER_VERSION_OFFSET } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-
-const USER_VERSION_OFFSET = 60;
 
 test("a reload during a restore leaves the old data or the new, never a mix", async ({ app, page }) => {
   await app.launchWithBackup(buildBackup({ cigaretteLogs: buildLogs("2027-01-02", 300, { note: "Old" }) }));

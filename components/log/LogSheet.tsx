@@ -18,6 +18,18 @@ export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { isValid, dirtyFields } = form.formState;
 
+  const deleteDialog = existing && isConfirmingDelete && remove.status !== "succeeded" && (
+    <Dialog
+      isDestructive
+      title={t("log.deleteTitle")}
+      body={t("log.deleteBody", { date: formatDate(existing.localDate), time: formatTime(existing.at) })}
+      confirmLabel={t("common.delete")}
+      action={remove}
+      onConfirm={() => remove.run(existing.id)}
+      onCancel={() => setIsConfirmingDelete(false)}
+    />
+  );
+
   return (
     <Sheet
       title={t(existing ? "log.editTitle" : "log.title")}
@@ -25,6 +37,7 @@ export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput;
       error={save.error}
       hasUnsavedText={dirtyFields.note}
       isDone={save.status === "succeeded" || remove.status === "succeeded"}
+      dialog={deleteDialog}
       onClosed={goBack}
       actions={
         <Button
@@ -45,17 +58,6 @@ export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput;
           icon="trash"
           label={t("log.delete")}
           onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
-      {existing && isConfirmingDelete && remove.status !== "succeeded" && (
-        <Dialog
-          isDestructive
-          title={t("log.deleteTitle")}
-          body={t("log.deleteBody", { date: formatDate(existing.localDate), time: formatTime(existing.at) })}
-          confirmLabel={t("common.delete")}
-          action={remove}
-          onConfirm={() => remove.run(existing.id)}
-          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </Sheet>

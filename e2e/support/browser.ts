@@ -4,6 +4,8 @@ import initSqlJs from "sql.js";
 
 /** expo-sqlite prefixes each file in its pool with a header that holds the file's name. */
 const POOL_HEADER_BYTES = 4096;
+/** The position of `user_version` in an SQLite header. */
+export const USER_VERSION_OFFSET = 60;
 /** The empty icon stops the browser from requesting /favicon.ico. */
 const BLANK_PAGE = '<link rel="icon" href="data:," />';
 

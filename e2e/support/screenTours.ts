@@ -1,6 +1,7 @@
 /** Each tour visits screens and calls `inspect` with the name of each state. Together they cover every screen. */
 import { generateSampleBackup, SAMPLE_PRESETS } from "@/dev/sampleData";
 import { buildBackup, buildCompletedShield, buildGoals, buildLogs, buildPeriod, REFLECTION } from "@/test/builders";
+import { tourFaults } from "./faultTour";
 
 const NOW = "2027-01-14T15:04:00.000Z";
 
@@ -195,6 +196,28 @@ async function tourModes(app, inspect) {
   }
 }
 
+async function tourDialogs(app, inspect) {
+  await launchQuitter(app);
+  await app.clickButton(/^Lung score/);
+  await inspect("lung-score-dialog");
+  await app.confirmDialog();
+  await app.openSetting("Erase all data");
+  await inspect("erase-dialog");
+  await app.clickButton("Cancel");
+  await app.openTab("home");
+  await app.clickButton(/9 January: Shielded/);
+  await app.getById("log-row").click();
+  await app.waitUntilSheetOpens();
+  await inspect("log-edit");
+  await app.clickButton("Delete this cigarette");
+  await inspect("log-delete");
+  await app.getById("dialog-cancel").click();
+  await app.getField("Note").fill("Outside");
+  await app.clickButton("Cancel");
+  await app.expectText("Leave without saving?");
+  await inspect("discard-dialog");
+}
+
 export const SCREEN_TOURS = {
   onboarding: tourOnboarding,
   logging: tourLogging,
@@ -202,4 +225,6 @@ export const SCREEN_TOURS = {
   goals: tourGoals,
   settings: tourSettings,
   modes: tourModes,
+  dialogs: tourDialogs,
+  faults: tourFaults,
 };

@@ -22,6 +22,8 @@ interface SheetProps {
   children?: ReactNode;
   /** Buttons that stay visible below the content. */
   actions?: ReactNode;
+  /** A `Dialog` that is open above the sheet. */
+  dialog?: ReactNode;
   hasCancelButton?: boolean;
   error?: string | null;
   /** Makes every dismissal ask first. */
@@ -40,6 +42,7 @@ export function Sheet({
   subtitle,
   children,
   actions,
+  dialog,
   hasCancelButton = true,
   error,
   hasUnsavedText,
@@ -90,8 +93,15 @@ export function Sheet({
     </Column>
   );
 
+  const openDialog =
+    phase === "confirmingDiscard" ? (
+      <DiscardDialog onConfirm={() => setPhase("closing")} onCancel={() => setPhase("open")} />
+    ) : (
+      dialog
+    );
+
   return (
-    <SheetHost title={title} onRequestClose={requestClose}>
+    <SheetHost title={title} isCovered={Boolean(openDialog)} onRequestClose={requestClose}>
       <GestureHandlerRootView>
         <Scrim onPress={requestClose} />
         <View style={styles.column}>
@@ -129,9 +139,7 @@ export function Sheet({
           </SheetFooterContext>
         </View>
       </GestureHandlerRootView>
-      {phase === "confirmingDiscard" && (
-        <DiscardDialog onConfirm={() => setPhase("closing")} onCancel={() => setPhase("open")} />
-      )}
+      {openDialog}
     </SheetHost>
   );
 }

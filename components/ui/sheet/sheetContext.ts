@@ -3,6 +3,8 @@ import { TextInput, type TextInputProps } from "react-native";
 
 export interface SheetHostProps {
   title: string;
+  /** True while a dialog is open above the sheet. */
+  isCovered: boolean;
   onRequestClose(): void;
   children: ReactNode;
 }
