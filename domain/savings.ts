@@ -34,10 +34,9 @@ export class SavingsAccumulator implements SavingsPosition {
   }
 
   clone(): SavingsAccumulator {
-    return Object.assign<SavingsAccumulator, object>(new SavingsAccumulator(), {
-      ...this,
-      balance: this.balance.clone(),
-    });
+    const copy: SavingsAccumulator = Object.assign(new SavingsAccumulator(), this);
+    copy.balance = this.balance.clone();
+    return copy;
   }
 
   get periodBalance(): number {
