@@ -11,20 +11,24 @@ const YEAR_SUFFIX = isMonthFirst ? ", YYYY" : " YYYY";
 const DATE_PATTERNS = { short: isMonthFirst ? "MMM D" : "D MMM", long: LONG_DATE, full: `dddd, ${LONG_DATE}` };
 const DATE_PART_PATTERNS = { weekday: "ddd", dayOfMonth: "D", dayAndMonth: DATE_PATTERNS.short, month: "MMMM YYYY" };
 
-const moneyFormats = new Map<string, Intl.NumberFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Constructing a format costs far more than using it, so each is kept. */
+function getNumberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const key = JSON.stringify(options);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(languageTag, options);
+  numberFormats.set(key, format);
+  return format;
+}
 
 export function formatMoney(amount: MinorUnits, currency: string): string {
   const digits = getCurrencyDigits(currency);
-  let format = moneyFormats.get(currency);
-  if (!format) {
-    format = new Intl.NumberFormat(languageTag, {
-      style: "currency",
-      currency,
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    });
-    moneyFormats.set(currency, format);
-  }
+  const format = getNumberFormat({
+    style: "currency",
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
   return format.format(amount / 10 ** digits);
 }
 
@@ -37,7 +41,7 @@ export function formatCurrencyName(currency: string): string {
 }
 
 export function formatNumber(value: number, maxDecimals = 2): string {
-  return value.toLocaleString(languageTag, { maximumFractionDigits: maxDecimals });
+  return getNumberFormat({ maximumFractionDigits: maxDecimals }).format(value);
 }
 
 /** Includes the year unless it is the current one. */

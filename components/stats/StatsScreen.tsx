@@ -40,18 +40,18 @@ function TriggerCards({ counts, hasLogs }: { counts: TriggerCounts; hasLogs: boo
   const { t } = useTranslation();
   if (!hasLogs && counts.cravingCount === 0)
     return <EmptyState icon="chartColumn" title={t("stats.emptyTitle")} body={t("stats.empty")} />;
-  if (!hasLogs) return <CravingCards counts={counts} />;
+  const cravingCards = <CravingCards counts={counts} />;
   return (
     <>
-      <TriggerRanking
-        title={t("stats.logTriggers")}
-        caption={t(counts.logs.length > 0 ? "stats.logTriggersBasis" : "stats.logTriggersEmpty")}
-        counts={counts.logs}
-        rowTestID="trigger-row"
-      />
-      <BelowFold>
-        <CravingCards counts={counts} />
-      </BelowFold>
+      {hasLogs && (
+        <TriggerRanking
+          title={t("stats.logTriggers")}
+          caption={t(counts.logs.length > 0 ? "stats.logTriggersBasis" : "stats.logTriggersEmpty")}
+          counts={counts.logs}
+          rowTestID="trigger-row"
+        />
+      )}
+      {counts.logs.length > 0 ? <BelowFold>{cravingCards}</BelowFold> : cravingCards}
     </>
   );
 }
