@@ -118,8 +118,8 @@ test("a timer tick renders only the timer's own text", async () => {
   const useTextStyles = jest.spyOn(TextModule, "useStyles");
   await advanceTime(1000);
   expect(screen.getByTestId("delay-remaining")).toHaveTextContent("4:59");
-  // The countdown, its guidance line, and the countdown on the SOS button beneath.
-  expect(useTextStyles).toHaveBeenCalledTimes(3);
+  // The countdown, and the countdown on the SOS button beneath.
+  expect(useTextStyles).toHaveBeenCalledTimes(2);
   useTextStyles.mockRestore();
 });
 
