@@ -1,25 +1,24 @@
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { AppProviders } from "@/components/app/AppProviders";
+import { TapGuard } from "@/components/ui/press/TapGuard";
 import type { Services } from "@/services/types";
 import { startApp } from "@/store/lifecycleActions";
 
 void preventAutoHideAsync();
 
 const routes = require.context("./app");
-const FILL = { flex: 1 };
 
 /** `children` render beside the routes, inside the same providers. */
 export function AppRoot({ services, children }: { services: Services; children?: ReactNode }): ReactNode {
   const [context] = useState(() => startApp(services));
   return (
     <AppProviders context={context}>
-      <View style={FILL}>
+      <TapGuard>
         <ExpoRoot context={routes} />
         {children}
-      </View>
+      </TapGuard>
     </AppProviders>
   );
 }

@@ -29,6 +29,7 @@ module.exports = ({ projectRoot }) => {
     userInterfaceStyle: "automatic",
     icon: resolvePath("assets/icon.png"),
     web: { output: "single", themeColor: BRAND_COLOR },
+    experiments: { typedRoutes: true },
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
@@ -58,6 +59,9 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       // Mods run in reverse order, so the first plugin can remove what the others add.
       resolvePath("plugins/withPrivateDefaults.js"),
+      resolvePath("plugins/withSingleUseLaunchLink.js"),
+      // An app built with Xcode 27 launches on iOS 27 only if it uses the scene life cycle.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       ["expo-router", { sitemap: false }],
       "expo-localization",
       ["expo-notifications", { icon: resolvePath("assets/notification-icon.png"), color: BRAND_COLOR }],

@@ -9,6 +9,7 @@ function serveDirectory(directory, url) {
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,1 +1,1 @@
-export { SosScreen as default } from "@/components/sos/SosScreen";
+export { SosRoute as default } from "@/components/sos/SosRoute";

@@ -9,6 +9,18 @@ export interface Palette {
   onPrimary: string;
   primaryContainer: string;
   headerGradient: string;
+  heroStart: string;
+  heroEnd: string;
+  onHero: string;
+  onHeroVariant: string;
+  /** A second data color on the hero gradient. Not for text. */
+  heroAccent: string;
+  /** Translucent fill of a button on the hero gradient. */
+  heroControl: string;
+  /** Translucent fill of a badge or chip on the hero gradient. */
+  heroContainer: string;
+  /** Translucent track of a ring or bar on the hero gradient. */
+  heroTrack: string;
   sos: string;
   onSos: string;
   warning: string;
@@ -22,6 +34,16 @@ export interface Palette {
 export type ColorToken = keyof Palette;
 export type ColorScheme = "light" | "dark";
 
+/** The hero gradient is dark in both themes, so its content has one set of colors. */
+const HERO_CONTENT_COLORS = {
+  onHero: "#FFFFFF",
+  onHeroVariant: "#DDF5F0",
+  heroAccent: "#9FE8D9",
+  heroControl: "#FFFFFF1C",
+  heroContainer: "#00000038",
+  heroTrack: "#FFFFFF38",
+} as const;
+
 export const Palettes = {
   light: {
     background: "#F4F8F7",
@@ -34,6 +56,9 @@ export const Palettes = {
     onPrimary: "#FFFFFF",
     primaryContainer: "#DCF0EB",
     headerGradient: "#BFE3DA",
+    heroStart: "#0C7366",
+    heroEnd: "#084A45",
+    ...HERO_CONTENT_COLORS,
     sos: "#B8431F",
     onSos: "#FFFFFF",
     warning: "#7A5200",
@@ -54,6 +79,9 @@ export const Palettes = {
     onPrimary: "#06231E",
     primaryContainer: "#1A3C36",
     headerGradient: "#17413A",
+    heroStart: "#12655A",
+    heroEnd: "#0B3F3B",
+    ...HERO_CONTENT_COLORS,
     sos: "#FFA184",
     onSos: "#35120A",
     warning: "#F0C674",

@@ -5,6 +5,7 @@ export const Limits = {
   maxHighDenominationPackPrice: 10_000_000,
   maxQuitYearsAgo: 10,
   maxQuitDaysAhead: 30,
+  maxLogYearsAgo: 10,
   maxNoteLength: 500,
   minReflectionLength: 20,
   maxReflectionLength: 2000,

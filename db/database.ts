@@ -27,14 +27,21 @@ export interface DatabaseFile {
   deleteQuarantinedFiles(): Promise<void>;
 }
 
-export type DatabaseOpenFailure = "locked" | "corrupt" | "newerVersion" | "unavailable";
+export type DatabaseOpenFailure =
+  "locked" | "corrupt" | "newerVersion" | "migrationFailed" | "storageFull" | "unavailable";
 
 export class DatabaseOpenError extends Error {
   constructor(
     readonly failure: DatabaseOpenFailure,
-    message: string
+    message: string,
+    options?: ErrorOptions
   ) {
-    super(message);
+    super(message, options);
     this.name = "DatabaseOpenError";
   }
+}
+
+/** True for SQLITE_NOTADB and SQLITE_CORRUPT. */
+export function isFileDamageError(error: unknown): boolean {
+  return /not a database|malformed/.test(String(error));
 }

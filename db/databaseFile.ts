@@ -1,12 +1,20 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { DatabaseFile } from "./database";
 import { DATABASE_NAME, openExpoConnection, QUARANTINE_DIRECTORY_NAME } from "./expoConnection";
+import { createTaskQueue } from "./taskQueue";
 
 /** expo-sqlite's default directory, relative to the document directory. */
 const SQLITE_DIRECTORY_NAME = "SQLite";
+const MIN_FREE_BYTE_COUNT = 1_000_000;
 
 export const databaseFile: DatabaseFile = {
-  openConnection: openExpoConnection,
+  openConnection: () =>
+    openExpoConnection({
+      // On Android, expo-modules-core reads its registry of shared objects without the lock, so preparing one
+      // statement while another runs can fail.
+      scheduleCall: createTaskQueue(),
+      isStorageFull: () => Paths.availableDiskSpace < MIN_FREE_BYTE_COUNT,
+    }),
 
   async quarantineFile() {
     const destination = new Directory(Paths.document, QUARANTINE_DIRECTORY_NAME, String(Date.now()));

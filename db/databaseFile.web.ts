@@ -24,40 +24,64 @@ async function listPoolFiles(): Promise<FileSystemFileHandle[]> {
 }
 
 /** The lock is held until the page unloads, because the SQLite worker keeps its files open that long. */
-function acquireTabLock(): Promise<void> {
+function tryAcquireTabLock(): Promise<boolean> {
   return new Promise((resolve, reject) => {
     navigator.locks
-      .request(DATABASE_NAME, { signal: AbortSignal.timeout(TAB_LOCK_TIMEOUT_MS) }, () => {
-        holdsTabLock = true;
-        resolve();
-        return new Promise<never>(() => undefined);
+      .request(DATABASE_NAME, { ifAvailable: true }, (lock) => {
+        holdsTabLock = lock !== null;
+        resolve(holdsTabLock);
+        return lock && new Promise<never>(() => undefined);
       })
-      .catch(() => reject(new DatabaseOpenError("locked", `Web Lock not granted in ${TAB_LOCK_TIMEOUT_MS} ms`)));
+      .catch(reject);
   });
 }
 
-/** The previous page's worker can outlive its lock, and expo-sqlite cannot recover from opening a busy file. */
-async function waitUntilWritable(file: FileSystemFileHandle): Promise<void> {
-  const timeout = AbortSignal.timeout(FILE_RELEASE_TIMEOUT_MS);
-  for (;;) {
-    try {
-      return await (await file.createWritable()).abort();
-    } catch (error) {
-      if (!(error instanceof DOMException) || error.name !== "NoModificationAllowedError") throw error;
-      if (timeout.aborted) throw new DatabaseOpenError("locked", `${file.name} busy for ${FILE_RELEASE_TIMEOUT_MS} ms`);
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    }
+/** A page can test a file's lock only by opening a writable stream, which it then discards. */
+async function isFileUnlocked(file: FileSystemFileHandle): Promise<boolean> {
+  try {
+    await (await file.createWritable()).abort();
+    return true;
+  } catch (error) {
+    const { name } = error as DOMException;
+    if (name === "NoModificationAllowedError") return false;
+    // The stream took the lock and then found no space for its swap file. SQLite can still read.
+    if (name === "QuotaExceededError") return true;
+    throw error;
   }
+}
+
+/** Fails only on an attempt that began after the timeout, so a busy main thread is not mistaken for another tab. */
+async function waitUntilUnlocked(name: string, attempt: () => Promise<boolean>, timeoutMs: number): Promise<void> {
+  const timeout = AbortSignal.timeout(timeoutMs);
+  for (;;) {
+    const isLastAttempt = timeout.aborted;
+    if (await attempt()) return;
+    if (isLastAttempt) throw new DatabaseOpenError("locked", `${name} is still locked after ${timeoutMs} ms`);
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+}
+
+async function acquireExclusiveAccess(): Promise<void> {
+  if (!holdsTabLock) await waitUntilUnlocked(DATABASE_NAME, tryAcquireTabLock, TAB_LOCK_TIMEOUT_MS);
+  // The previous page's worker can outlive its Web Lock, and expo-sqlite cannot recover from opening a locked file.
+  const files = await listPoolFiles();
+  await Promise.all(
+    files.map((file) => waitUntilUnlocked(file.name, () => isFileUnlocked(file), FILE_RELEASE_TIMEOUT_MS))
+  );
+  hasExclusiveAccess = true;
 }
 
 export const databaseFile: DatabaseFile = {
   async openConnection() {
-    if (!holdsTabLock) await acquireTabLock();
-    if (!hasExclusiveAccess) await Promise.all((await listPoolFiles()).map(waitUntilWritable));
-    hasExclusiveAccess = true;
+    if (!hasExclusiveAccess) await acquireExclusiveAccess();
     // Persistent storage is exempt from eviction when the disk is low.
     void navigator.storage.persist();
-    return openExpoConnection();
+    return openExpoConnection({
+      // The worker runs overlapping statements in order, which saves a round trip for each.
+      scheduleCall: (call) => call(),
+      // expo-sqlite's web file system reports an I/O error only for a short write, which means that the quota is used up.
+      isStorageFull: () => true,
+    });
   },
 
   async quarantineFile() {

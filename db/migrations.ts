@@ -1,65 +1,31 @@
-import { DatabaseOpenError, type SqlExecutor } from "./database";
+import { CREATE_VERSION_1 } from "@/db/schema/version1";
+import { UPGRADE_TO_VERSION_2 } from "@/db/schema/version2";
+import { DatabaseOpenError, isFileDamageError, type Database, type SqlExecutor } from "./database";
 
 /** `MIGRATIONS[n]` upgrades schema version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly string[] = [
-  `CREATE TABLE profile (
-    id TEXT PRIMARY KEY, currency TEXT NOT NULL, theme TEXT NOT NULL, remindersOn INTEGER NOT NULL,
-    reminderTime TEXT NOT NULL, quitReason TEXT, createdAt TEXT NOT NULL
-  ) STRICT;
-  CREATE TABLE deviceState (
-    id INTEGER PRIMARY KEY CHECK (id = 1), widgetToken TEXT NOT NULL, lastOpenedDate TEXT NOT NULL,
-    absenceFirstDate TEXT, absenceLastDate TEXT, dismissedSlipRunDate TEXT,
-    activeCravingId TEXT, cravingUpdatedAt TEXT, timerEndsAt TEXT, timerRound INTEGER NOT NULL
-  ) STRICT;
-  CREATE TABLE trackingPeriods (
-    id TEXT PRIMARY KEY, mode TEXT NOT NULL, startAt TEXT NOT NULL, startDate TEXT NOT NULL, endDate TEXT
-  ) STRICT;
-  CREATE TABLE profileRevisions (
-    effectiveDate TEXT PRIMARY KEY, baselinePerDay REAL NOT NULL, perPack INTEGER NOT NULL, packPrice REAL NOT NULL,
-    dailyTarget INTEGER
-  ) STRICT;
-  CREATE TABLE cigaretteLogs (
-    id TEXT PRIMARY KEY, at TEXT NOT NULL, localDate TEXT NOT NULL, "trigger" TEXT, note TEXT,
-    pricePerCig REAL NOT NULL, createdAt TEXT NOT NULL
-  ) STRICT;
-  CREATE INDEX cigaretteLogsByDate ON cigaretteLogs (localDate, at, pricePerCig);
-  CREATE INDEX cigaretteLogsByCreation ON cigaretteLogs (createdAt);
-  CREATE INDEX cigaretteLogsByTrigger ON cigaretteLogs ("trigger");
-  CREATE TABLE dayMarks (date TEXT PRIMARY KEY) STRICT;
-  CREATE TABLE shieldAttempts (
-    id TEXT PRIMARY KEY, slipDate TEXT NOT NULL UNIQUE, startedAt TEXT NOT NULL, breathingDone INTEGER NOT NULL,
-    walkDone INTEGER NOT NULL, reflection TEXT NOT NULL, completedDate TEXT
-  ) STRICT;
-  CREATE TABLE cravingEvents (
-    id TEXT PRIMARY KEY, at TEXT NOT NULL, localHour INTEGER NOT NULL, toolUsed TEXT NOT NULL, smoked INTEGER,
-    "trigger" TEXT, intensityBefore INTEGER, intensityAfter INTEGER, endedAt TEXT
-  ) STRICT;
-  CREATE INDEX cravingEventsByTime ON cravingEvents (at, smoked);
-  CREATE INDEX cravingEventsByTrigger ON cravingEvents ("trigger");
-  CREATE TABLE savingsGoals (
-    id TEXT PRIMARY KEY, name TEXT NOT NULL, target REAL NOT NULL, createdAt TEXT NOT NULL, reachedAt TEXT,
-    purchasedAt TEXT, celebratedAt TEXT, sortOrder INTEGER NOT NULL
-  ) STRICT;
-  CREATE TABLE milestoneChecks ("key" TEXT PRIMARY KEY, checkedAt TEXT NOT NULL) STRICT;
-  CREATE TABLE copingPlans ("trigger" TEXT PRIMARY KEY, text TEXT NOT NULL) STRICT;
-  CREATE TABLE tipStates (tipId TEXT PRIMARY KEY, shown INTEGER NOT NULL, helpful INTEGER NOT NULL) STRICT;
-  CREATE TABLE tipPurchases (productId TEXT NOT NULL, at TEXT NOT NULL, state TEXT NOT NULL) STRICT;`,
-];
+export const MIGRATIONS: readonly string[] = [CREATE_VERSION_1, UPGRADE_TO_VERSION_2];
 
 async function applyMigrations(transaction: SqlExecutor, fromVersion: number): Promise<void> {
   for (const migration of MIGRATIONS.slice(fromVersion)) await transaction.executeScript(migration);
   await transaction.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }
 
-export async function migrateSchema(transaction: SqlExecutor): Promise<void> {
-  const [{ user_version: version }] = await transaction.queryRows<{ user_version: number }>("PRAGMA user_version");
+/** Upgrades the schema in one transaction, so that a failure leaves the file as it was. */
+export async function migrateSchema(database: Database): Promise<void> {
+  const [{ user_version: version }] = await database.queryRows<{ user_version: number }>("PRAGMA user_version");
+  if (version === MIGRATIONS.length) return;
   if (version > MIGRATIONS.length) {
     throw new DatabaseOpenError(
       "newerVersion",
       `user_version ${version} exceeds supported version ${MIGRATIONS.length}`
     );
   }
-  if (version < MIGRATIONS.length) await applyMigrations(transaction, version);
+  try {
+    await database.runTransaction((transaction) => applyMigrations(transaction, version));
+  } catch (error) {
+    if (version === 0 || isFileDamageError(error)) throw error;
+    throw new DatabaseOpenError("migrationFailed", `migration from user_version ${version} failed`, { cause: error });
+  }
 }
 
 export async function recreateSchema(transaction: SqlExecutor): Promise<void> {

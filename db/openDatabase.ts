@@ -1,5 +1,6 @@
 import {
   DatabaseOpenError,
+  isFileDamageError,
   type Database,
   type DatabaseFile,
   type DatabaseOpenFailure,
@@ -8,7 +9,7 @@ import {
 import { migrateSchema } from "./migrations";
 import { createTaskQueue } from "./taskQueue";
 
-const CORRUPTION_MESSAGE = /not a database|malformed|no such (table|column)|already exists/;
+const SCHEMA_MISMATCH_MESSAGE = /no such (table|column)|already exists/;
 
 function serializeConnection(connection: SqlConnection): Database {
   const enqueueTask = createTaskQueue();
@@ -33,13 +34,13 @@ function serializeConnection(connection: SqlConnection): Database {
   };
 }
 
-/** Opens and migrates the database. A corrupt or newer file is closed again without a write. */
+/** Opens and migrates the database. A file that is corrupt, newer or fails to migrate is closed unchanged. */
 export async function openDatabase(file: DatabaseFile): Promise<Database> {
   const database = serializeConnection(await file.openConnection());
   try {
     // Deleted notes are overwritten with zeros instead of remaining in free pages.
     await database.executeScript("PRAGMA secure_delete = ON");
-    await database.runTransaction(migrateSchema);
+    await migrateSchema(database);
     return database;
   } catch (error) {
     await database.close();
@@ -49,5 +50,5 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
 
 export function classifyOpenFailure(error: unknown): DatabaseOpenFailure {
   if (error instanceof DatabaseOpenError) return error.failure;
-  return CORRUPTION_MESSAGE.test(String(error)) ? "corrupt" : "unavailable";
+  return isFileDamageError(error) || SCHEMA_MISMATCH_MESSAGE.test(String(error)) ? "corrupt" : "unavailable";
 }

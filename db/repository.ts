@@ -96,7 +96,13 @@ export class Repository<Row extends object> {
     const previousByKey = new Map(previousRows.map((row) => [this.getKey(row), row]));
     const nextKeys = new Set(nextRows.map((row) => this.getKey(row)));
     for (const key of previousByKey.keys()) if (!nextKeys.has(key)) await this.deleteRow(transaction, key);
-    for (const row of nextRows) if (previousByKey.get(this.getKey(row)) !== row) await this.upsertRow(transaction, row);
+    const addedRows: Row[] = [];
+    for (const row of nextRows) {
+      const previousRow = previousByKey.get(this.getKey(row));
+      if (!previousRow) addedRows.push(row);
+      else if (previousRow !== row) await this.upsertRow(transaction, row);
+    }
+    await this.insertRows(transaction, addedRows);
   }
 
   private getKey(row: Row): SqlValue {

@@ -1,40 +1,48 @@
+import { addDays, getLatest } from "@/domain/calendar";
 import type { TriggerCount } from "@/domain/stats";
-import type { LocalDate, Trigger } from "@/types/model";
+import type { DateRange, LocalDate } from "@/types/model";
 import type { SqlExecutor } from "./database";
 
+/** The length of the counted period. It bounds the rows read, whatever the size of the history. */
+const PERIOD_DAY_COUNT = 90;
+
+const COUNT_EXPRESSIONS = { cigaretteLogs: "sum(quantity)", cravingEvents: "count(*)" };
+
+export interface TriggerPeriod extends DateRange {
+  counts: TriggerCount[];
+}
+
+/** Each is null when its table has no row up to today. */
 export interface TriggerCounts {
-  logs: TriggerCount[];
-  cravings: TriggerCount[];
-  /** All cravings, with or without a trigger. */
-  cravingCount: number;
+  logs: TriggerPeriod | null;
+  cravings: TriggerPeriod | null;
 }
 
-interface GroupRow {
-  source: "log" | "craving";
-  trigger: Trigger | null;
-  count: number;
-}
-
-function toTriggerCounts(rows: GroupRow[]): TriggerCount[] {
-  return rows.flatMap(({ trigger, count }) => (trigger !== null && count > 0 ? [{ trigger, count }] : []));
+/** The period ends at the last row up to `today`, so that the triggers stay visible long after quitting. */
+async function selectTriggerPeriod(
+  executor: SqlExecutor,
+  table: keyof typeof COUNT_EXPRESSIONS,
+  today: LocalDate
+): Promise<TriggerPeriod | null> {
+  const [range] = await executor.queryRows<DateRange>(
+    `SELECT (SELECT min(localDate) FROM ${table}) AS firstDate, localDate AS lastDate
+     FROM ${table} WHERE localDate <= ? ORDER BY localDate DESC LIMIT 1`,
+    [today]
+  );
+  if (!range) return null;
+  const { lastDate } = range;
+  const firstDate = getLatest(range.firstDate, addDays(lastDate, 1 - PERIOD_DAY_COUNT));
+  const counts = await executor.queryRows<TriggerCount>(
+    `SELECT "trigger", ${COUNT_EXPRESSIONS[table]} AS count FROM ${table} INDEXED BY ${table}ByDate
+     WHERE localDate BETWEEN ? AND ? AND "trigger" IS NOT NULL GROUP BY "trigger"`,
+    [firstDate, lastDate]
+  );
+  return { firstDate, lastDate, counts };
 }
 
 export async function selectTriggerCounts(executor: SqlExecutor, today: LocalDate): Promise<TriggerCounts> {
-  // Subtracting the few logs dated after `today` lets the main scan use the trigger index alone.
-  const rows = await executor.queryRows<GroupRow>(
-    `SELECT source, "trigger", sum(count) AS count FROM (
-       SELECT 'log' AS source, "trigger", count(*) AS count FROM cigaretteLogs GROUP BY "trigger"
-       UNION ALL
-       SELECT 'log', "trigger", -1 FROM cigaretteLogs INDEXED BY cigaretteLogsByDate WHERE localDate > ?
-       UNION ALL
-       SELECT 'craving', "trigger", count(*) FROM cravingEvents GROUP BY "trigger"
-     ) GROUP BY source, "trigger"`,
-    [today]
-  );
-  const cravings = rows.filter((row) => row.source === "craving");
   return {
-    logs: toTriggerCounts(rows.filter((row) => row.source === "log")),
-    cravings: toTriggerCounts(cravings),
-    cravingCount: cravings.reduce((sum, row) => sum + row.count, 0),
+    logs: await selectTriggerPeriod(executor, "cigaretteLogs", today),
+    cravings: await selectTriggerPeriod(executor, "cravingEvents", today),
   };
 }

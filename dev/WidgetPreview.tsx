@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button, Card, Column, IconButton, Row, Text } from "@/components/ui";
@@ -9,7 +9,7 @@ import type { FakeWidgetPublisher } from "./fakeWidgetPublisher";
 
 /** A browser cannot receive the app's URL scheme, so the link's path and query go to the router. */
 function openLink(url: string): void {
-  router.navigate(url.replace("quitapp://", "/"));
+  router.navigate(url.replace("quitapp://", "/") as Href);
 }
 
 export function WidgetPreview({ publisher }: { publisher: FakeWidgetPublisher }): ReactNode {
@@ -39,7 +39,7 @@ export function WidgetPreview({ publisher }: { publisher: FakeWidgetPublisher })
               {size === "medium" && (
                 <Column gap="xs">
                   <Button
-                    variant="tonal"
+                    variant={content.isSmokeFree ? "primary" : "tonal"}
                     label={content.smokeFreeLabel}
                     onPress={() => openLink(content.smokeFreeUrl)}
                   />

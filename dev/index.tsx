@@ -1,15 +1,11 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
-import { LogBox } from "react-native";
 import { AppRoot } from "@/AppRoot";
 import { createPlatformServices } from "@/services/platformServices";
 import { DevPanel } from "./DevPanel";
 import { createFakeTipStore } from "./fakeTipStore";
 import { createFakeWidgetPublisher } from "./fakeWidgetPublisher";
-
-// react-native-circular-progress passes an attribute that React DOM reports in development builds.
-LogBox.ignoreLogs([/transform-origin/]);
 
 const tipStore = createFakeTipStore();
 const widgetPublisher = createFakeWidgetPublisher();

@@ -7,6 +7,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** The earliest date that `isLocalDate` accepts. */
+export const MIN_DATE: LocalDate = "1900-01-01";
+
 /** An instant as an ISO string, epoch milliseconds or a `Date`. */
 type InstantLike = Instant | number | Date;
 
@@ -19,7 +22,8 @@ export function getNow(): Instant {
 }
 
 export function toLocalDate(instant: InstantLike): LocalDate {
-  return dayjs(instant).format("YYYY-MM-DD");
+  const date = new Date(instant);
+  return fromDayNumber(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS);
 }
 
 export function toTimeOfDay(instant: InstantLike): TimeOfDay {
@@ -44,15 +48,46 @@ function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+/** Formatting a date costs more than all else that a summary does with it, so each is formatted once. */
+const datesByDayNumber = new Map<number, LocalDate>();
+
 function fromDayNumber(dayNumber: number): LocalDate {
-  return toInstant(dayNumber * DAY_MS).slice(0, 10);
+  let date = datesByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    date = toInstant(dayNumber * DAY_MS).slice(0, 10);
+    datesByDayNumber.set(dayNumber, date);
+  }
+  return date;
 }
 
 /** Returns each date from `firstDate` through `lastDate`, or none when `lastDate` is earlier. */
 export function listDates(firstDate: LocalDate, lastDate: LocalDate): LocalDate[] {
-  const firstNumber = toDayNumber(firstDate);
-  const length = Math.max(0, toDayNumber(lastDate) - firstNumber + 1);
-  return Array.from({ length }, (_, index) => fromDayNumber(firstNumber + index));
+  const dates: LocalDate[] = [];
+  for (let dayNumber = toDayNumber(firstDate), last = toDayNumber(lastDate); dayNumber <= last; dayNumber++) {
+    dates.push(fromDayNumber(dayNumber));
+  }
+  return dates;
+}
+
+/** `values` are all dates or all instants. */
+export function getEarliest(...values: string[]): string {
+  return values.reduce((earliest, value) => (value < earliest ? value : earliest));
+}
+
+/** `values` are all dates or all instants. */
+export function getLatest(...values: string[]): string {
+  return values.reduce((latest, value) => (value > latest ? value : latest));
+}
+
+/** Returns the last of the date-ordered `revisions` that starts on or before `date`. */
+export function findEffectiveOn<Revision extends { effectiveDate: LocalDate }>(
+  revisions: Revision[],
+  date: LocalDate
+): Revision | undefined {
+  for (let index = revisions.length - 1; index >= 0; index--) {
+    if (revisions[index].effectiveDate <= date) return revisions[index];
+  }
+  return undefined;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -92,12 +127,11 @@ export function normalizeInstantText(text: string): string {
   return text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
 }
 
-/** True for an ISO 8601 date and time with a UTC offset. */
+/** True for an ISO 8601 date and time with a UTC offset. The pattern bounds each field, which Hermes does not. */
 export function isInstant(text: string): boolean {
   return (
-    /^.{10}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(text) &&
+    /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/.test(text) &&
     isLocalDate(text.slice(0, 10)) &&
-    !Number.isNaN(Date.parse(text)) &&
     isLocalDate(toInstant(text).slice(0, 10))
   );
 }

@@ -1,9 +1,10 @@
 import { Limits } from "@/constants/limits";
-import type { History } from "@/types/history";
-import type { SavingsGoal } from "@/types/model";
+import type { History, Summary } from "@/types/history";
+import type { MinorUnits, SavingsGoal } from "@/types/model";
 import { RuleError } from "./errors";
 import { getMaxPackPrice, parseConversionRate } from "./inputs";
 import { toMajorUnits, toMinorUnits } from "./money";
+import { getSavedAmount, getSpentAmount } from "./savings";
 
 export interface ConversionInput {
   currency: string;
@@ -11,17 +12,38 @@ export interface ConversionInput {
   rate: string;
 }
 
-/** Returns the rate. Throws if it would put a pack price or a goal target past its limit. */
-export function parseConversion(input: ConversionInput, history: History, goals: SavingsGoal[]): number {
-  const rate = parseConversionRate(input.rate, input.currency);
-  const maxPackPrice = getMaxPackPrice(input.currency);
+/** Returns the rate. Throws if it would put a rounded pack price or a goal target outside its limits. */
+export function parseConversion(
+  { currency, rate: text }: ConversionInput,
+  history: History,
+  goals: SavingsGoal[]
+): number {
+  const rate = parseConversionRate(text, currency);
+  const maxPackPrice = getMaxPackPrice(currency);
+  const packPrices = history.prices.map((price) => price.packPrice * rate);
+  if (packPrices.some((price) => toMinorUnits(price, currency) === 0))
+    throw new RuleError("conversionTooSmall", { rate });
   if (
-    history.revisions.some((revision) => revision.packPrice * rate > maxPackPrice) ||
+    packPrices.some((price) => price > maxPackPrice) ||
     goals.some((goal) => goal.target * rate > Limits.maxGoalTarget)
   ) {
-    throw new RuleError("conversionOutOfRange", { maxPackPrice, maxGoalTarget: Limits.maxGoalTarget });
+    throw new RuleError("conversionOutOfRange", { rate, maxPackPrice, maxGoalTarget: Limits.maxGoalTarget });
   }
   return rate;
+}
+
+export function convertTotals(
+  history: History,
+  { today }: Summary,
+  currency: string,
+  rate: number
+): Pick<Summary, "currency" | "saved" | "spent"> & { packPrice: MinorUnits } {
+  return {
+    currency,
+    saved: toMinorUnits(getSavedAmount(today) * rate, currency),
+    spent: toMinorUnits(getSpentAmount(history) * rate, currency),
+    packPrice: toMinorUnits(today.price.packPrice * rate, currency),
+  };
 }
 
 /** Rounds to the minor unit of `currency`, and never to 0. */

@@ -1,11 +1,10 @@
 import type { Summary } from "@/types/history";
 import type { LocalDate, MinorUnits } from "@/types/model";
 import { addDays, countDaysBetween } from "./calendar";
-import type { GoalProgress } from "./goalPlan";
+import type { GoalProgress } from "./goalFunding";
 import { getFundedAmount } from "./goals";
 import { toMinorUnits } from "./money";
 import { getProjectedSaved, type Projection } from "./projection";
-import { getSavedAmount } from "./savings";
 
 const MAX_INTERVAL_COUNT = 40;
 
@@ -15,7 +14,7 @@ export interface FundingPoint {
 }
 
 export interface FundingSeries {
-  /** From the last date without funding to today, or to the date on which the goal filled. Never empty. */
+  /** From the last date without funding to today, or to the reached date. Never empty. */
   actual: FundingPoint[];
   /** From today to the estimated date. Empty without an estimate. */
   projected: FundingPoint[];
@@ -29,15 +28,13 @@ function sampleRange(first: number, last: number): number[] {
 
 export function buildFundingSeries(summary: Summary, projection: Projection, progress: GoalProgress): FundingSeries {
   const { days, today, currency } = summary;
-  const todayIndex = days.length - 1;
-  const getAmountAtIndex = (index: number): MinorUnits => {
-    if (index === todayIndex) return progress.funded;
-    return index === 0 ? 0 : getFundedAmount(progress, toMinorUnits(getSavedAmount(days[index - 1]), currency));
-  };
+  const lastIndex = Math.max(
+    0,
+    Math.min(days.length - 1, countDaysBetween(days[0].date, progress.reachedDate ?? today.date))
+  );
+  const getAmountAtIndex = (index: number): MinorUnits =>
+    index === lastIndex ? progress.funded : getFundedAmount(progress, toMinorUnits(days[index].openingSaved, currency));
 
-  let lastIndex = todayIndex;
-  while (progress.status !== "open" && lastIndex > 0 && getAmountAtIndex(lastIndex - 1) === progress.target)
-    lastIndex--;
   let firstIndex = lastIndex;
   while (firstIndex > 0 && getAmountAtIndex(firstIndex) > 0) firstIndex--;
 

@@ -1,94 +1,118 @@
+/** Derives each goal's status and share of Saved. */
 import type { Summary } from "@/types/history";
-import type { Instant, MinorUnits, SavingsGoal } from "@/types/model";
+import type { Instant, LocalDate, MinorUnits, SavingsGoal } from "@/types/model";
+import { getStartOfDate, toLocalDate } from "./calendar";
+import { buildSavedTimeline, findCoverage, isCoveredByDate, type SavedTimeline } from "./goalCoverage";
 import { toMinorUnits } from "./money";
 
 export type GoalStatus = "open" | "reached" | "purchased";
 
-export interface GoalAllocation {
+/** The part of Saved from `offset` to `offset + target`. */
+export interface SavedRange {
+  /** The sum of the targets that Saved fills first. */
+  offset: MinorUnits;
+  target: MinorUnits;
+}
+
+export interface GoalAllocation extends SavedRange {
   goal: SavingsGoal;
   status: GoalStatus;
-  target: MinorUnits;
   funded: MinorUnits;
   percent: number;
-  /** The sum of the targets that Saved fills before this one. */
-  offset: MinorUnits;
+  /** Null for an open goal. */
+  reachedDate: LocalDate | null;
+  /** True for a reached goal that is full only with the credit of unconfirmed days. */
+  isUnconfirmed: boolean;
 }
 
-type Funds = Pick<Summary, "saved" | "currency">;
-
-const END_OF_TIME: Instant = "9999-12-31T23:59:59.999Z";
-
-function isHeld(goal: SavingsGoal): boolean {
-  return goal.reachedAt !== null || goal.purchasedAt !== null;
-}
-
-/** Reached and purchased goals in the order reached, then open goals by `sortOrder`. */
-function sortByFundingOrder(goals: SavingsGoal[]): SavingsGoal[] {
-  const getReachedAt = (goal: SavingsGoal): Instant => goal.reachedAt ?? goal.purchasedAt ?? END_OF_TIME;
-  return [...goals].sort((first, second) => {
-    const [firstAt, secondAt] = [getReachedAt(first), getReachedAt(second)];
-    return firstAt === secondAt ? first.sortOrder - second.sortOrder : firstAt < secondAt ? -1 : 1;
-  });
-}
-
-/** Distributes Saved over `goals` and returns them in funding order. */
-export function allocateSavings(goals: SavingsGoal[], { saved, currency }: Funds): GoalAllocation[] {
-  let nextOffset = 0;
-  return sortByFundingOrder(goals).map((goal) => {
-    const target = Math.max(1, toMinorUnits(goal.target, currency));
-    const offset = nextOffset;
-    nextOffset += target;
-    const funded = isHeld(goal) ? target : getFundedAmount({ offset, target }, saved);
-    const status = goal.purchasedAt ? "purchased" : funded === target ? "reached" : "open";
-    return {
-      goal,
-      status,
-      target,
-      funded,
-      percent: status === "open" ? Math.floor((funded * 100) / target) : 100,
-      offset,
-    };
-  });
-}
-
-/** Returns the part of `saved` that falls to one goal. */
-export function getFundedAmount(
-  { offset, target }: Pick<GoalAllocation, "offset" | "target">,
-  saved: MinorUnits
-): MinorUnits {
+/** Returns the part of `saved` that lies in the range. */
+export function getFundedAmount({ offset, target }: SavedRange, saved: MinorUnits): MinorUnits {
   return Math.min(target, Math.max(0, saved - offset));
 }
 
-/**
- * After a correction, clears `reachedAt` on each unpurchased goal that Saved no longer covers.
- * With `onlyGoalId`, every other reached goal keeps its money.
- */
-export function reopenUnfundedGoals(goals: SavingsGoal[], funds: Funds, onlyGoalId?: string): SavingsGoal[] {
-  const held = allocateSavings(goals.filter(isHeld), funds);
-  const isCandidate = ({ goal }: GoalAllocation): boolean =>
-    !goal.purchasedAt && (!onlyGoalId || goal.id === onlyGoalId);
-  let remaining = held.reduce(
-    (sum, allocation) => (isCandidate(allocation) ? sum : sum - allocation.target),
-    funds.saved
+export function sumFunding(allocations: GoalAllocation[]): MinorUnits {
+  return allocations.reduce((sum, { funded }) => sum + funded, 0);
+}
+
+function allocateInOrder(goals: SavingsGoal[], timeline: SavedTimeline): GoalAllocation[] {
+  const { saved, currency } = timeline.summary;
+  let threshold = 0;
+  let hasOpenGoal = false;
+  return goals.map((goal): GoalAllocation => {
+    const offset = threshold;
+    const target = Math.max(1, toMinorUnits(goal.target, currency));
+    threshold += target;
+    const full = { goal, offset, target, funded: target, percent: 100, isUnconfirmed: false };
+    if (goal.purchasedAt) {
+      return { ...full, status: "purchased", reachedDate: toLocalDate(goal.reachedAt ?? goal.purchasedAt) };
+    }
+
+    const coverage = hasOpenGoal ? null : findCoverage(timeline, goal, threshold);
+    if (coverage) {
+      return { ...full, status: "reached", reachedDate: coverage.date, isUnconfirmed: coverage.isUnconfirmed };
+    }
+
+    hasOpenGoal = true;
+    const funded = getFundedAmount(full, saved);
+    return { ...full, status: "open", reachedDate: null, funded, percent: Math.floor((funded * 100) / target) };
+  });
+}
+
+/** True when each purchased goal follows only full goals, and Saved had covered them all by its purchase date. */
+function arePurchasesCovered(allocations: GoalAllocation[], timeline: SavedTimeline): boolean {
+  return allocations.every(
+    ({ goal: { purchasedAt }, offset, target }, index) =>
+      !purchasedAt ||
+      (allocations[index - 1]?.status !== "open" &&
+        isCoveredByDate(timeline, offset + target, toLocalDate(purchasedAt)))
   );
-  const reopenedIds = new Set<string>();
-  for (const { goal, target } of held.filter(isCandidate)) {
-    remaining -= target;
-    if (remaining < 0) reopenedIds.add(goal.id);
+}
+
+/**
+ * Distributes Saved over `goals`, deleted ones included, and returns them in funding order, which is `sortOrder`. When
+ * a correction has removed money that a purchase used, purchased goals go first, so that no other goal counts it.
+ */
+export function allocateSavings(goals: SavingsGoal[], summary: Summary): GoalAllocation[] {
+  if (goals.length === 0) return [];
+  const timeline = buildSavedTimeline(summary);
+  const ordered = [...goals].sort((first, second) => first.sortOrder - second.sortOrder);
+  const allocations = allocateInOrder(ordered, timeline);
+  if (arePurchasesCovered(allocations, timeline)) return allocations;
+  return allocateInOrder(
+    [...ordered.filter((goal) => goal.purchasedAt), ...ordered.filter((goal) => !goal.purchasedAt)],
+    timeline
+  );
+}
+
+/**
+ * True when `now` precedes the goal's last change, and only `reachedAt` can tell `findCoverage` that the goal filled on
+ * that change's date.
+ */
+function mustKeepReachedAt({ createdAt, changedAt, reachedAt, celebratedAt }: SavingsGoal, now: Instant): boolean {
+  if (!reachedAt || (changedAt ?? createdAt) <= now) return false;
+  return !celebratedAt || toLocalDate(celebratedAt) > toLocalDate(reachedAt);
+}
+
+/**
+ * A goal that reopens loses its celebration, and so is celebrated again. A `celebratedAt` after `now` means that the
+ * clock is, or was, wrong. It is kept while the goal is open, in case the clock is behind, and dropped if the goal
+ * fills again before that instant, which shows that the clock was ahead.
+ */
+function reconcileGoal({ goal, status, reachedDate }: GoalAllocation, now: Instant): SavingsGoal {
+  if (status === "purchased" || mustKeepReachedAt(goal, now)) return goal;
+  const isCelebrationInFuture = goal.celebratedAt !== null && goal.celebratedAt > now;
+  if (reachedDate === null) {
+    const celebratedAt = isCelebrationInFuture ? goal.celebratedAt : null;
+    return !goal.reachedAt && celebratedAt === goal.celebratedAt ? goal : { ...goal, reachedAt: null, celebratedAt };
   }
-  return goals.map((goal) => (reopenedIds.has(goal.id) ? { ...goal, reachedAt: null } : goal));
+  if (goal.reachedAt && toLocalDate(goal.reachedAt) === reachedDate) return goal;
+  const celebratedAt = !goal.reachedAt && isCelebrationInFuture ? null : goal.celebratedAt;
+  return { ...goal, reachedAt: getStartOfDate(reachedDate), celebratedAt };
 }
 
-export function getNextSortOrder(goals: SavingsGoal[]): number {
-  return Math.max(-1, ...goals.map((goal) => goal.sortOrder)) + 1;
-}
-
-/** Swaps an open goal with its open neighbour and renumbers `sortOrder` in funding order. */
-export function reorderGoal(goals: SavingsGoal[], goalId: string, direction: -1 | 1): SavingsGoal[] {
-  const ordered = sortByFundingOrder(goals);
-  const index = ordered.findIndex((goal) => goal.id === goalId);
-  const [moved, neighbour] = [ordered[index], ordered[index + direction]];
-  if (!moved || !neighbour || isHeld(moved) || isHeld(neighbour)) return goals;
-  [ordered[index], ordered[index + direction]] = [neighbour, moved];
-  return ordered.map((goal, sortOrder) => (goal.sortOrder === sortOrder ? goal : { ...goal, sortOrder }));
+/** Updates `reachedAt` and `celebratedAt` to match `allocations`. Returns `goals` itself when neither changes. */
+export function reconcileGoals(goals: SavingsGoal[], allocations: GoalAllocation[], now: Instant): SavingsGoal[] {
+  const reconciledByGoal = new Map(allocations.map((allocation) => [allocation.goal, reconcileGoal(allocation, now)]));
+  const reconciled = goals.map((goal) => reconciledByGoal.get(goal) ?? goal);
+  return reconciled.every((goal, index) => goal === goals[index]) ? goals : reconciled;
 }

@@ -1,8 +1,9 @@
 /** One parser per input, shared by forms and store actions. Each returns the value to store or throws `RuleError`. */
 import { getCurrencyDigits, isHighDenomination } from "@/constants/currencies";
 import { Limits } from "@/constants/limits";
-import type { Instant, LocalDate, Mode, PeriodPlan, SmokingHabit, TimeOfDay } from "@/types/model";
+import type { Approach, Instant, LocalDate, Mode, SmokingHabit, TimeOfDay } from "@/types/model";
 import { addDays, addYears, combineDateAndTime, isLocalDate, isTimeOfDay, toLocalDate, toTimeOfDay } from "./calendar";
+import { listCurrencySymbols } from "./currencySymbols";
 import { RuleError } from "./errors";
 import { toMajorUnits, toMinorUnits } from "./money";
 import { parseDecimal, type ThreeDigitPolicy } from "./numberParser";
@@ -14,7 +15,7 @@ export interface DateTimeInput {
   time: TimeOfDay;
 }
 
-export interface PeriodPlanInput {
+export interface ApproachInput {
   mode: Mode;
   /** Null means the moment of saving. */
   quitDateTime: DateTimeInput | null;
@@ -24,12 +25,12 @@ export interface PeriodPlanInput {
 const CONVERSION_RATE_DECIMALS = 10;
 
 function requireAtMost(value: number, max: number): number {
-  if (value > max) throw new RuleError("numberTooLarge", { max });
+  if (value > max) throw new RuleError("numberTooLarge", { value, max });
   return value;
 }
 
 function requirePositive(value: number, max: number): number {
-  if (value <= 0) throw new RuleError("numberNotPositive");
+  if (value <= 0) throw new RuleError("numberNotPositive", { value });
   return requireAtMost(value, max);
 }
 
@@ -39,7 +40,13 @@ function getMoneyPolicy(currency: string): ThreeDigitPolicy {
 }
 
 function parseMoney(text: string, currency: string, max: number): number {
-  return requirePositive(parseDecimal(text, getCurrencyDigits(currency), getMoneyPolicy(currency)), max);
+  const value = parseDecimal(
+    text,
+    getCurrencyDigits(currency),
+    getMoneyPolicy(currency),
+    listCurrencySymbols(currency)
+  );
+  return requirePositive(value, max);
 }
 
 export function getMaxPackPrice(currency: string): number {
@@ -67,6 +74,10 @@ export function parsePerPack(text: string): number {
   return requirePositive(parseDecimal(text, 0), Limits.maxPerPack);
 }
 
+export function parseQuantity(text: string): number {
+  return requirePositive(parseDecimal(text, 0), Limits.maxCigarettesPerDay);
+}
+
 export function parseDailyTarget(text: string): number {
   return requireAtMost(parseDecimal(text, 0), Limits.maxCigarettesPerDay);
 }
@@ -77,6 +88,22 @@ export function parseHabit(input: HabitInput, currency: string): SmokingHabit {
     perPack: parsePerPack(input.perPack),
     packPrice: parsePackPrice(input.packPrice, currency),
   };
+}
+
+export function toHabitInput({ baselinePerDay, perPack, packPrice }: SmokingHabit, currency: string): HabitInput {
+  return {
+    baselinePerDay: String(baselinePerDay),
+    perPack: String(perPack),
+    packPrice: toMoneyInput(packPrice, currency),
+  };
+}
+
+/** A converted price has more decimals than its field shows. Unless it was edited, it keeps them. */
+export function parseEditedHabit(input: HabitInput, currency: string, stored: SmokingHabit): SmokingHabit {
+  const habit = parseHabit(input, currency);
+  return habit.packPrice === Number(toMoneyInput(stored.packPrice, currency))
+    ? { ...habit, packPrice: stored.packPrice }
+    : habit;
 }
 
 /** A rate of 1,000 or more occurs only when `targetCurrency` is high-denomination, so only then is "1.085" ambiguous. */
@@ -97,7 +124,7 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 function parseText(input: string, maxLength: number): string {
   // SQLite bindings truncate a string at U+0000.
   const text = input.replace(/\r\n?/g, "\n").replaceAll("\0", "").trim();
-  if (!isWithinLength(text, maxLength)) throw new RuleError("textTooLong", { max: maxLength });
+  if (!isWithinLength(text, maxLength)) throw new RuleError("textTooLong", { length: text.length, max: maxLength });
   return text;
 }
 
@@ -115,28 +142,29 @@ export function isReflectionComplete(text: string): boolean {
 
 export function parseReflection(input: string): string {
   const text = parseReflectionDraft(input);
-  if (!isReflectionComplete(text)) throw new RuleError("reflectionTooShort", { min: Limits.minReflectionLength });
+  if (!isReflectionComplete(text))
+    throw new RuleError("reflectionTooShort", { length: countCharacters(text), min: Limits.minReflectionLength });
   return text;
 }
 
 export function parseGoalName(input: string): string {
   const name = parseText(input.replace(/\s+/g, " "), Limits.maxGoalNameLength);
-  if (name === "") throw new RuleError("goalNameRequired");
+  if (name === "") throw new RuleError("goalNameRequired", { length: input.length });
   return name;
 }
 
 export function parseDate(text: string): LocalDate {
-  if (!isLocalDate(text)) throw new RuleError("dateInvalid");
+  if (!isLocalDate(text)) throw new RuleError("dateInvalid", { text });
   return text;
 }
 
 export function parsePastDate(text: string, today: LocalDate): LocalDate {
-  if (parseDate(text) > today) throw new RuleError("dayInFuture");
+  if (parseDate(text) > today) throw new RuleError("dayInFuture", { text, today });
   return text;
 }
 
 export function parseTimeOfDay(text: string): TimeOfDay {
-  if (!isTimeOfDay(text)) throw new RuleError("timeInvalid");
+  if (!isTimeOfDay(text)) throw new RuleError("timeInvalid", { text });
   return text;
 }
 
@@ -155,7 +183,10 @@ function parseDateTime(input: DateTimeInput | null, now: Instant): Instant {
 
 export function parseLogTime(input: DateTimeInput | null, now: Instant): Instant {
   const at = parseDateTime(input, now);
-  if (at > now) throw new RuleError("logInFuture");
+  if (at > now) throw new RuleError("logInFuture", { at, now });
+  if (toLocalDate(at) < addYears(toLocalDate(now), -Limits.maxLogYearsAgo)) {
+    throw new RuleError("logTooEarly", { at, max: Limits.maxLogYearsAgo });
+  }
   return at;
 }
 
@@ -163,15 +194,15 @@ export function parseQuitTime(input: DateTimeInput | null, now: Instant): Instan
   const quitAt = parseDateTime(input, now);
   const [quitDate, today] = [toLocalDate(quitAt), toLocalDate(now)];
   if (quitDate < addYears(today, -Limits.maxQuitYearsAgo)) {
-    throw new RuleError("quitDateTooEarly", { max: Limits.maxQuitYearsAgo });
+    throw new RuleError("quitDateTooEarly", { quitDate, today, max: Limits.maxQuitYearsAgo });
   }
   if (quitDate > addDays(today, Limits.maxQuitDaysAhead)) {
-    throw new RuleError("quitDateTooLate", { max: Limits.maxQuitDaysAhead });
+    throw new RuleError("quitDateTooLate", { quitDate, today, max: Limits.maxQuitDaysAhead });
   }
   return quitAt;
 }
 
-export function parsePeriodPlan({ mode, quitDateTime, dailyTarget }: PeriodPlanInput, now: Instant): PeriodPlan {
+export function parseApproach({ mode, quitDateTime, dailyTarget }: ApproachInput, now: Instant): Approach {
   return {
     mode,
     startAt: mode === "quit" ? parseQuitTime(quitDateTime, now) : now,

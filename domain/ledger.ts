@@ -4,11 +4,11 @@ import { getStartOfMonth } from "./calendar";
 import { getFundedAmount, type GoalAllocation } from "./goals";
 import { toMinorUnits } from "./money";
 import { isSavingPeriod } from "./periods";
-import { getChangedHabitValues } from "./revisions";
+import { isSameHabit } from "./prices";
 import { getSavedAmount } from "./savings";
 
 export interface LedgerEntry {
-  kind: "day" | "today" | "floor" | "periodStart" | "newAttempt" | "revision";
+  kind: "day" | "today" | "floor" | "periodStart" | "newAttempt" | "priceChange";
   day: DayRecord;
   /** The difference of the rounded running totals, so that all amounts sum to Saved. */
   amount: MinorUnits;
@@ -24,14 +24,13 @@ export interface LedgerMonth {
 
 /** Returns the change that takes effect on `days[index]`, which is in a saving period, or null when none does. */
 function getChangeKind(days: DayRecord[], index: number): LedgerEntry["kind"] | null {
-  const { period, revision } = days[index];
+  const { period, price } = days[index];
   const previous: DayRecord | undefined = days[index - 1];
   if (previous?.period !== period) {
-    const isQuitDay = (day: DayRecord): boolean => day.period?.mode === "quit";
-    return period?.mode === "quit" && days.findIndex(isQuitDay) < index ? "newAttempt" : "periodStart";
+    const isInQuitPeriod = (day: DayRecord): boolean => day.period?.mode === "quit";
+    return period?.mode === "quit" && days.findIndex(isInQuitPeriod) < index ? "newAttempt" : "periodStart";
   }
-  if (previous.revision === revision) return null;
-  return Object.keys(getChangedHabitValues(previous.revision, revision)).length > 0 ? "revision" : null;
+  return isSameHabit(previous.price, price) ? null : "priceChange";
 }
 
 /** Returns the entries of `days[index]`, newest first. */
@@ -74,9 +73,23 @@ export function buildLedger(summary: Summary, maxMonthCount = Infinity): LedgerM
   return months;
 }
 
-/** Returns the goals whose funding `entry` changed, in funding order. */
-export function findFundedGoals(entry: LedgerEntry, allocations: GoalAllocation[]): GoalAllocation[] {
-  return allocations.filter(
-    (allocation) => getFundedAmount(allocation, entry.savedBefore) !== getFundedAmount(allocation, entry.savedAfter)
-  );
+export interface EntryDestination {
+  /** The goals whose funding the entry changed, in funding order. */
+  goals: GoalAllocation[];
+  /** The change in the amount by which Saved is below the goals that were already full. */
+  shortfallChange: MinorUnits;
+}
+
+/** A goal neither gains nor loses money from its reached date on. */
+export function getEntryDestination(
+  { day, savedBefore, savedAfter }: LedgerEntry,
+  allocations: GoalAllocation[]
+): EntryDestination {
+  const destination: EntryDestination = { goals: [], shortfallChange: 0 };
+  for (const allocation of allocations) {
+    const change = getFundedAmount(allocation, savedAfter) - getFundedAmount(allocation, savedBefore);
+    if (allocation.reachedDate !== null && allocation.reachedDate <= day.date) destination.shortfallChange -= change;
+    else if (change !== 0) destination.goals.push(allocation);
+  }
+  return destination;
 }

@@ -1,8 +1,12 @@
 import { MILESTONES } from "@/content";
 import type { Milestone } from "@/types/content";
-import type { MilestoneCheck, TrackingPeriod } from "@/types/model";
+import type { Summary } from "@/types/history";
+import type { Instant, MilestoneCheck, TrackingPeriod } from "@/types/model";
 import { MINUTE_MS } from "./calendar";
 import { getQuitAt } from "./periods";
+
+/** The milestones of the first 5 days describe smoke leaving the body, which one cigarette reverses. */
+const MAX_RESTARTING_OFFSET_MINUTES = 7200;
 
 export type MilestoneStatus = "locked" | "ready" | "checked";
 
@@ -32,4 +36,18 @@ export function listMilestones(minutesSinceQuit: number | null, checks: Mileston
 export function filterReadyChecks(minutesSinceQuit: number | null, checks: MilestoneCheck[]): MilestoneCheck[] {
   const locked = listMilestones(minutesSinceQuit, checks).filter(({ status }) => status === "locked");
   return checks.filter((check) => !locked.some(({ milestone }) => milestone.key === check.key));
+}
+
+/** Returns when the user last smoked after the quit instant, or null if they have not or are not in quit mode. */
+export function getLastSlipAt({ smokeFreeSince, today }: Summary): Instant | null {
+  return smokeFreeSince === today.period?.startAt ? null : smokeFreeSince;
+}
+
+/** Returns the early milestones whose offset has not elapsed between `lastSlipAt` and `atMs`. Their status is unaffected. */
+export function listRestartedMilestones(lastSlipAt: Instant | null, atMs: number): Milestone[] {
+  if (lastSlipAt === null) return [];
+  const elapsedMinutes = (atMs - Date.parse(lastSlipAt)) / MINUTE_MS;
+  return MILESTONES.filter(
+    ({ offsetMinutes }) => elapsedMinutes < offsetMinutes && offsetMinutes <= MAX_RESTARTING_OFFSET_MINUTES
+  );
 }

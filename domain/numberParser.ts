@@ -4,6 +4,8 @@ import { RuleError } from "./errors";
 export type ThreeDigitPolicy = "grouping" | "decimal" | "ambiguous";
 
 const MAX_INPUT_LENGTH = 64;
+/** Direction marks and zero-width characters, which copied text often carries. */
+const FORMAT_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const LONE_SEPARATOR = /^([1-9]\d*)[.,](\d{3})$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 /** Groups of three, or the Indian groups of two before a last group of three. */
@@ -26,6 +28,14 @@ function normalizeText(text: string): string {
     .replace(/[\s'\u2019\u066c]+/g, " ");
 }
 
+/** Removes the first of `symbols` that starts `text`, and the first that ends it. */
+function stripSymbols(text: string, symbols: string[]): string {
+  const prefix = symbols.find((symbol) => text.toLowerCase().startsWith(symbol)) ?? "";
+  const rest = text.slice(prefix.length);
+  const suffix = symbols.find((symbol) => rest.toLowerCase().endsWith(symbol)) ?? "";
+  return rest.slice(0, rest.length - suffix.length).trim();
+}
+
 function splitNumber(text: string, policy: ThreeDigitPolicy): [integerDigits: string, fractionDigits: string] {
   const lone = LONE_SEPARATOR.exec(text);
   if (lone && policy === "grouping") return [lone[1] + lone[2], ""];
@@ -36,18 +46,27 @@ function splitNumber(text: string, policy: ThreeDigitPolicy): [integerDigits: st
 
   const grouped = GROUPED.exec(text);
   if (grouped) return [grouped[1].replace(/\D/g, ""), grouped[3] ?? ""];
-  throw new RuleError("numberFormat");
+  throw new RuleError("numberFormat", { text });
 }
 
-/** Parses a non-negative decimal with either separator, independent of locale. Throws `RuleError`. */
-export function parseDecimal(input: string, maxDecimals: number, policy: ThreeDigitPolicy = "ambiguous"): number {
-  const text = input.trim();
-  if (text === "") throw new RuleError("numberRequired");
-  if (text.length > MAX_INPUT_LENGTH) throw new RuleError("textTooLong", { max: MAX_INPUT_LENGTH });
+/**
+ * Parses a non-negative decimal with either separator, independent of locale. One of the lowercase `symbols` may
+ * precede or follow it. Throws `RuleError`.
+ */
+export function parseDecimal(
+  input: string,
+  maxDecimals: number,
+  policy: ThreeDigitPolicy = "ambiguous",
+  symbols: string[] = []
+): number {
+  const text = input.replace(FORMAT_CHARACTERS, "").trim();
+  if (text === "") throw new RuleError("numberRequired", { length: input.length });
+  if (text.length > MAX_INPUT_LENGTH)
+    throw new RuleError("textTooLong", { length: text.length, max: MAX_INPUT_LENGTH });
 
-  const [integerDigits, fractionDigits] = splitNumber(normalizeText(text), policy);
+  const [integerDigits, fractionDigits] = splitNumber(stripSymbols(normalizeText(text), symbols), policy);
   if (fractionDigits.replace(/0+$/, "").length > maxDecimals) {
-    throw new RuleError(maxDecimals === 0 ? "numberNotInteger" : "numberTooPrecise", { max: maxDecimals });
+    throw new RuleError(maxDecimals === 0 ? "numberNotInteger" : "numberTooPrecise", { text, max: maxDecimals });
   }
   return Number(`0${integerDigits}.${fractionDigits}0`);
 }

@@ -1,7 +1,8 @@
-import type { Instant, LocalDate, TrackingPeriod } from "@/types/model";
-import { toLocalDate } from "./calendar";
+import type { Approach, Instant, LocalDate, TrackingPeriod } from "@/types/model";
+import { getLatest, toLocalDate, toTimeOfDay } from "./calendar";
+import { isSameMinute, toDateTimeInput } from "./inputs";
 
-export function isDateInPeriod(date: LocalDate, period: TrackingPeriod): boolean {
+function isDateInPeriod(date: LocalDate, period: TrackingPeriod): boolean {
   return period.startDate <= date && (period.endDate === null || date < period.endDate);
 }
 
@@ -28,29 +29,74 @@ export function getQuitAt(periods: TrackingPeriod[]): Instant | null {
   return latest.mode === "quit" ? latest.startAt : null;
 }
 
-/** Ends or removes each period so that none owns `date` or a later date. */
-export function truncatePeriods(periods: TrackingPeriod[], date: LocalDate): TrackingPeriod[] {
-  return periods
-    .filter((period) => period.startDate < date)
-    .map((period) => (isDateInPeriod(date, period) ? { ...period, endDate: date } : period));
+/** Returns the quit dates on which the entries before the quit time stay out of Saved. */
+export function listCreditStartDates(periods: TrackingPeriod[]): LocalDate[] {
+  return periods.filter((period) => period.creditTime !== null).map((period) => period.startDate);
 }
 
-/** Appends `period`. An adjoining period of the same mode is reopened instead, unless both are quit attempts. */
-export function appendPeriod(periods: TrackingPeriod[], period: TrackingPeriod): TrackingPeriod[] {
-  const earlier = truncatePeriods(periods, period.startDate);
-  const previous = earlier.at(-1);
-  if (period.mode !== "quit" && previous?.mode === period.mode && previous.endDate === period.startDate) {
-    return [...earlier.slice(0, -1), { ...previous, endDate: null }];
-  }
-  return [...earlier, period];
+/**
+ * Returns the visible part of `storedPeriods`. Each is cut off where one that was entered later starts, and
+ * adjoining periods of one mode are joined unless they are quit attempts.
+ */
+export function resolvePeriods(storedPeriods: TrackingPeriod[]): TrackingPeriod[] {
+  return storedPeriods.reduce<TrackingPeriod[]>((visiblePeriods, period) => {
+    const { mode, startDate, endDate } = period;
+    const earlier = visiblePeriods
+      .filter((other) => other.startDate < startDate)
+      .map((other) => (isDateInPeriod(startDate, other) ? { ...other, endDate: startDate } : other));
+    const previous = earlier.at(-1);
+    if (endDate === startDate) return earlier;
+    if (mode !== "quit" && previous?.mode === mode && previous.endDate === startDate) {
+      return [...earlier.slice(0, -1), { ...previous, endDate }];
+    }
+    return [...earlier, period];
+  }, []);
 }
 
-/** Moves the start of the latest period. The end of an adjoining earlier period moves with it. */
-export function moveLatestPeriod(periods: TrackingPeriod[], startAt: Instant): TrackingPeriod[] {
-  const latest = getLatestPeriod(periods);
-  if (startAt === latest.startAt) return periods;
-  const earlier = periods
-    .slice(0, -1)
-    .map((period) => (period.endDate === latest.startDate ? { ...period, endDate: null } : period));
-  return appendPeriod(earlier, { ...latest, startAt, startDate: toLocalDate(startAt), endDate: null });
+export function createPeriod(id: string, { mode, startAt }: Approach, today: LocalDate): TrackingPeriod {
+  const startDate = mode === "quit" ? toLocalDate(startAt) : today;
+  const creditTime = mode === "quit" && startDate >= today ? toTimeOfDay(startAt) : null;
+  return { id, sequence: 0, mode, startAt, startDate, endDate: null, enteredDate: today, creditTime };
+}
+
+/**
+ * Adds `period`. A quit attempt before it ends on `relapseDate`, or else today. Any other period stays open, and so
+ * lasts until `period` starts, wherever that start is later moved.
+ */
+export function appendPeriod(
+  storedPeriods: TrackingPeriod[],
+  period: TrackingPeriod,
+  relapseDate?: LocalDate
+): TrackingPeriod[] {
+  const latest = getLatestPeriod(storedPeriods);
+  const endDate = latest.endDate ?? getLatest(latest.startDate, relapseDate ?? period.enteredDate);
+  // Entering an earlier attempt's quit time again resumes that attempt with the figures that it had.
+  const resumed = storedPeriods.find(
+    ({ mode, startAt }) =>
+      mode === "quit" && period.mode === "quit" && isSameMinute(toDateTimeInput(startAt), period.startAt)
+  );
+  const { startAt, creditTime, enteredDate } = resumed ?? period;
+  return [
+    ...storedPeriods.slice(0, -1),
+    latest.mode === "quit" ? { ...latest, endDate } : latest,
+    { ...period, startAt, creditTime, enteredDate, sequence: latest.sequence + 1 },
+  ];
+}
+
+export function moveLatestPeriod(storedPeriods: TrackingPeriod[], startAt: Instant): TrackingPeriod[] {
+  const latest = getLatestPeriod(storedPeriods);
+  if (startAt === latest.startAt) return storedPeriods;
+  const creditTime = latest.creditTime && toTimeOfDay(startAt);
+  return [
+    ...storedPeriods.slice(0, -1),
+    { ...latest, startAt, startDate: toLocalDate(startAt), endDate: null, creditTime },
+  ];
+}
+
+/** Returns the quit instant of an attempt that the user left today for another mode, or null without one. */
+export function findResumableQuitAt(storedPeriods: TrackingPeriod[], today: LocalDate): Instant | null {
+  const index = storedPeriods.map(({ mode }) => mode).lastIndexOf("quit");
+  return index >= 0 && storedPeriods[index + 1]?.startDate >= today && (storedPeriods[index].endDate ?? today) >= today
+    ? storedPeriods[index].startAt
+    : null;
 }

@@ -1,6 +1,6 @@
 import type { History } from "@/types/history";
 import type { Instant, LocalDate } from "@/types/model";
-import { addDays, toLocalDate } from "./calendar";
+import { toLocalDate } from "./calendar";
 import { RuleError } from "./errors";
 import { isSameMinute, parseDate, parseQuitTime, type DateTimeInput } from "./inputs";
 import { getLatestPeriod } from "./periods";
@@ -15,19 +15,11 @@ export interface QuitDateInput {
   relapseDate: string;
 }
 
-/** Returns the day after the latest period's last log, or else today. */
-export function getDefaultRelapseDate(history: History, today: LocalDate): LocalDate {
-  const lastLogDate = [...history.dayTotals.keys()].reduce((latest, date) => (date > latest ? date : latest), "");
-  return lastLogDate >= getLatestPeriod(history.periods).startDate && lastLogDate < today
-    ? addDays(lastLogDate, 1)
-    : today;
-}
-
 export function parseRelapseDate(input: QuitDateInput, history: History, now: Instant): LocalDate | undefined {
   if (input.intent === "correction") return undefined;
   const [date, today] = [parseDate(input.relapseDate), toLocalDate(now)];
   if (date > today || (date < today && date < getLatestPeriod(history.periods).startDate)) {
-    throw new RuleError("relapseDateOutOfRange");
+    throw new RuleError("relapseDateOutOfRange", { date, today });
   }
   return date;
 }
@@ -41,7 +33,8 @@ export function parseNewQuitTime(
   const { startAt } = getLatestPeriod(history.periods);
   if (intent === "correction" && isSameMinute(quitDateTime, startAt)) return startAt;
   const quitAt = parseQuitTime(quitDateTime, now);
-  if (intent === "newAttempt" && toLocalDate(quitAt) < relapseDate) throw new RuleError("quitDateBeforeRelapse");
+  if (intent === "newAttempt" && toLocalDate(quitAt) < relapseDate)
+    throw new RuleError("quitDateBeforeRelapse", { quitAt, relapseDate });
   return quitAt;
 }
 
@@ -49,5 +42,5 @@ export function parseQuitDateChange(input: QuitDateInput, history: History, now:
   const relapseDate = parseRelapseDate(input, history, now);
   const quitAt = parseNewQuitTime(input, history, now);
   if (input.intent === "correction") return { type: "correctQuitDate", quitAt };
-  return { type: "newPeriod", plan: { mode: "quit", startAt: quitAt, dailyTarget: null }, relapseDate };
+  return { type: "newPeriod", approach: { mode: "quit", startAt: quitAt, dailyTarget: null }, relapseDate };
 }

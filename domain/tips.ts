@@ -1,6 +1,6 @@
 import { TIPS } from "@/content";
 import type { Tip } from "@/types/content";
-import type { Trigger } from "@/types/model";
+import type { TipState, Trigger } from "@/types/model";
 
 export interface TipDraw {
   tip: Tip;
@@ -23,4 +23,12 @@ export function drawTip(shownIds: string[], trigger: Trigger | null, random: num
   const candidates = pool.filter((tip) => getTipRank(tip, trigger) === bestRank);
   const tip = candidates[Math.floor(random * candidates.length)];
   return { tip, shownIds: isNewRotation ? [tip.id] : [...shownIds, tip.id] };
+}
+
+export function getTipText({ text, reduceText = text }: Tip, wordingContext?: "reduce"): string {
+  return wordingContext === "reduce" ? reduceText : text;
+}
+
+export function isTipHelpful({ id }: Tip, tipStates: TipState[]): boolean {
+  return tipStates.some(({ tipId, helpful }) => tipId === id && helpful);
 }

@@ -1,8 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "./support/fixtures";
-import { SCREEN_TOURS } from "./support/screenTours";
+import { SCREEN_SCENARIOS } from "./scenarios";
 
 const MIN_TARGET_SIZE = 44;
+const AXE_OPTIONS = { rules: { "label-content-name-mismatch": { enabled: true } } };
 
 const DISPLAYS = [
   { width: 390, height: 844, colorScheme: "light", textPercent: 100 },
@@ -36,15 +37,15 @@ for (const { width, height, colorScheme, textPercent } of DISPLAYS) {
   test.describe(`${width} px, ${colorScheme}, ${textPercent}% text`, () => {
     test.use({ viewport: { width, height }, colorScheme });
 
-    for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-      test(`${tourName} screens have no axe violation, small target or hidden text`, async ({ app, page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
+      test(`${scenarioName} screens have no axe violation, small target or hidden text`, async ({ app, page }) => {
         test.slow();
         await app.setTextSize(textPercent);
-        await runTour(app, async (screenName) => {
+        await runScenario(app, async (screenName) => {
           await page.evaluate(
             () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
           );
-          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          const { violations } = await new AxeBuilder({ page }).options(AXE_OPTIONS).setLegacyMode().analyze();
           const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
           await page.screenshot({
             path: `test-results/screens/${width}-${colorScheme}-${textPercent}/${screenName}.png`,

@@ -23,7 +23,7 @@ test("each invalid field shows a message and keeps Save disabled", async ({ app,
   }
 });
 
-test("a reducer needs a target, and sees the count against it", async ({ app }) => {
+test("reduce mode requires a target, and Home shows the count against it and turns reminders on", async ({ app }) => {
   await app.fillOnboarding("Thinking about it");
   await app.clickButton("Back");
   await app.clickButton(/^Cutting down/);
@@ -33,9 +33,13 @@ test("a reducer needs a target, and sees the count against it", async ({ app }) 
   await app.clickButton("Save");
   await app.logCigarette();
   await app.expectText("1 of 10 today");
+  await app.getById("reason-offer").getByRole("button", { name: "Close" }).click();
+  await app.clickButton("Turn on reminders");
+  await app.openTab("settings");
+  await expect(app.page.getByRole("switch")).toBeChecked();
 });
 
-test("a contemplator sees Spent only, and can set a future quit date", async ({ app }) => {
+test("contemplate mode shows Spent only, and leads to a future quit date", async ({ app }) => {
   await app.fillOnboarding("Cutting down");
   await app.clickButton("Back");
   await app.clickButton(/^Thinking about it/);
@@ -43,10 +47,41 @@ test("a contemplator sees Spent only, and can set a future quit date", async ({ 
   await app.logCigarette();
   await app.expectFigures({ "money-spent": "€0.43" });
   await expect(app.getById("money-saved")).toHaveCount(0);
-  await app.clickButton("Set a quit date");
+  await app.clickButton(/Set a quit date/);
   await app.selectOption("In a week");
   await app.clickButton("Save");
   await app.expectFigures({ "quit-countdown": "7 days" });
+});
+
+test("the form shows the yearly cost, and Home then offers a reason and reminders once", async ({ app, page }) => {
+  await app.fillOnboarding("Stopping completely");
+  await app.expectFigures({ "yearly-cost": "€3,102.50" });
+  await app.getField("Cigarettes per day").fill("");
+  await expect(app.getById("yearly-cost")).toHaveCount(0);
+  await app.getField("Cigarettes per day").fill("10");
+  await app.expectFigures({ "yearly-cost": "€1,551.25" });
+  await app.clickButton("Save");
+
+  await app.selectOption("Health");
+  await app.getById("reminder-offer").getByRole("button", { name: "Close" }).click();
+  await app.getById("achievement").getByRole("button", { name: "Close" }).click();
+  await expect(app.getById("daily-note")).toBeVisible();
+  await page.reload();
+  await app.expectFigures({ "daily-note": /^Day 1:/ });
+  await expect(app.getById(/^(reason|reminder)-offer$/)).toHaveCount(0);
+  expect((await app.exportBackup()).profile).toMatchObject({ quitReason: "For my health.", remindersOn: false });
+});
+
+test.describe("with notification permission denied", () => {
+  test.use({ permissionPromptResult: "denied" });
+
+  test("the reminder offer reports that notifications are off", async ({ app }) => {
+    await app.fillOnboarding("Thinking about it");
+    await app.clickButton("Save");
+    await app.selectOption("Money");
+    await app.clickButton("Turn on reminders");
+    await app.expectFigures({ toast: /Notifications are off/ });
+  });
 });
 
 test("choosing a high-denomination currency accepts a grouped price", async ({ app }) => {

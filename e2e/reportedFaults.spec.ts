@@ -14,7 +14,7 @@ test.describe("in de-DE", () => {
     await app.openSetting("Cigarettes and price");
     await app.getField("Pack price").fill("8,60");
     await app.clickButton("Save");
-    expect((await app.exportBackup()).profileRevisions).toMatchObject([{ packPrice: 8.6 }]);
+    expect((await app.exportBackup()).priceRevisions).toMatchObject([{ packPrice: 8.6 }]);
   });
 
   test("the other separator is accepted", async ({ app }) => {
@@ -91,12 +91,12 @@ test("a wrong import names its cause and changes nothing", async ({ app }) => {
     ["{}", /isn't an Unlit backup/],
     [JSON.stringify(before).slice(0, 300), /incomplete or damaged/],
     ["[]", /isn't an Unlit backup/],
-    [{ ...before, version: 2 }, /newer version/],
+    [{ ...before, version: 3 }, /newer version/],
     ['{"habits":[]}', /isn't an Unlit backup/],
   ];
   for (const [contents, message] of invalidFiles) {
     await app.chooseBackupFile(contents);
     await app.expectFigures({ "backup-error": message });
   }
-  expect(await app.exportBackup()).toEqual(before);
+  expect(await app.exportBackup()).toEqual({ ...before, exportedAt: expect.any(String) });
 });

@@ -1,12 +1,21 @@
 import { RuleError } from "@/domain/errors";
 import { i18n } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
+import { classifyError } from "@/services/errorCause";
 
 export type FallbackError = "writeFailed" | "fileUnreadable" | "exportFailed" | "linkFailed";
 
-/** Returns the user's message for `error`. `fallback` covers everything other than a `RuleError`. */
+function describeFailure(error: unknown, fallback: FallbackError): string {
+  const cause = classifyError(error);
+  return i18n.t("failure.message", {
+    outcome: i18n.t(`failure.outcome.${fallback}`),
+    advice: i18n.t(`failure.advice.${cause === "unknown" ? fallback : cause}`),
+  });
+}
+
+/** Returns the user's message for `error`. `fallback` names the outcome of anything other than a `RuleError`. */
 export function describeError(error: unknown, fallback: FallbackError = "writeFailed"): string {
-  if (!(error instanceof RuleError)) return i18n.t(`errors.${fallback}`);
+  if (!(error instanceof RuleError)) return describeFailure(error, fallback);
   const values = Object.entries(error.values).map(([name, value]) => [
     name,
     typeof value === "number" ? formatNumber(value) : value,

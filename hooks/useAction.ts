@@ -41,10 +41,11 @@ export function useAction<Arguments extends unknown[], Result>(
       try {
         const value = await action(context, ...args);
         isLocked.current = repeat === "once";
-        // The new figures paint first.
+        // A transition, so that the store update is painted before this status.
         startTransition(() => setState({ status: "succeeded", error: null }));
         return { value };
       } catch (error) {
+        context.services.logger.logError(`useAction(${action.name})`, error);
         isLocked.current = false;
         setState({ status: "failed", error: describeError(error, fallbackError) });
         return null;

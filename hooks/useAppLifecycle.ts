@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { toLocalDate } from "@/domain/calendar";
+import { toInstant } from "@/domain/calendar";
+import { isSummaryCurrent } from "@/domain/summary";
 import { tickClock } from "@/store/appContext";
 import { refreshDate, resumeApp } from "@/store/lifecycleActions";
 import { useAppContext, useAppState, useClock } from "./useAppState";
@@ -9,12 +10,12 @@ import { useIsForeground } from "./useIsForeground";
 /** Shorter than a second, so that a countdown never skips a value. */
 const TICK_INTERVAL_MS = 250;
 
-/** Runs the clock, and refreshes the figures on foreground and whenever the local date changes. Mount it once. */
+/** Runs the clock, and recomputes the summary on foreground, at midnight and at the credit time. Mount it once. */
 export function useAppLifecycle(): void {
   const context = useAppContext();
   const isForeground = useIsForeground();
-  const summaryDate = useAppState((state) => state.data?.summary.today.date);
-  const clockDate = useClock(toLocalDate);
+  const summary = useAppState((state) => state.data?.summary);
+  const isStale = useClock((nowMs) => summary !== undefined && !isSummaryCurrent(summary, toInstant(nowMs)));
 
   useEffect(() => {
     if (!isForeground) return;
@@ -24,8 +25,8 @@ export function useAppLifecycle(): void {
   }, [context, isForeground]);
 
   useEffect(() => {
-    if (summaryDate !== clockDate) void refreshDate(context);
-  }, [context, summaryDate, clockDate]);
+    if (isStale) void refreshDate(context);
+  }, [context, summary, isStale]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {

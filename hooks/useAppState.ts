@@ -11,20 +11,43 @@ export function useAppContext(): AppContext {
   return context;
 }
 
+type SelectorStores = Pick<AppContext, "store" | "clockStore">;
+
+/** Replaces the stores that the selector hooks read. Actions always use those of the `AppContext`. */
+export const SelectorStoresContext = createContext<SelectorStores | null>(null);
+
+export function useSelectorStores(): SelectorStores {
+  const context = useAppContext();
+  return use(SelectorStoresContext) ?? context;
+}
+
 export function useAppState<Selected>(selector: (state: AppState) => Selected): Selected {
-  return useStore(useAppContext().store, selector);
+  return useStore(useSelectorStores().store, selector);
+}
+
+/** React runs every mounted selector on each store update. The returned one runs `selector` only for new arguments. */
+export function memoizeSelector<Arguments extends unknown[], Selected>(
+  selector: (...args: Arguments) => Selected
+): (...args: Arguments) => Selected {
+  let last: { args: Arguments; selected: Selected } | undefined;
+  return (...args) => {
+    if (!last?.args.every((argument, index) => argument === args[index])) last = { args, selected: selector(...args) };
+    return last.selected;
+  };
 }
 
 /** For screens that exist only after onboarding. */
 export function useAppData<Selected>(selector: (data: AppData) => Selected): Selected {
-  return useAppState((state) => selector(requireData(state)));
+  const selectValue = memoizeSelector(selector);
+  return useAppState((state) => selectValue(requireData(state)));
 }
 
 /** Renders again only when the selected primitive changes. */
 export function useClock<Selected extends string | number | boolean | null>(
   selector: (nowMs: number) => Selected
 ): Selected {
-  return useStore(useAppContext().clockStore, ({ nowMs }) => selector(nowMs));
+  const selectValue = memoizeSelector(selector);
+  return useStore(useSelectorStores().clockStore, ({ nowMs }) => selectValue(nowMs));
 }
 
 export function useToday(): LocalDate {

@@ -3,10 +3,13 @@ import { SECOND_MS } from "@/domain/calendar";
 
 const SAMPLE_INTERVAL_MS = 100;
 
-/** Counts the whole seconds during which `isRunning` was true. It reads timestamps, so late timers lose no time. */
-export function useElapsedSeconds(isRunning: boolean): number {
-  const elapsedMs = useRef(0);
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+/**
+ * Adds the whole seconds during which `isRunning` was true to the first render's `initialSeconds`.
+ * It reads timestamps, so late timers lose no time.
+ */
+export function useElapsedSeconds(isRunning: boolean, initialSeconds: number): number {
+  const elapsedMs = useRef(initialSeconds * SECOND_MS);
+  const [elapsedSeconds, setElapsedSeconds] = useState(initialSeconds);
   useEffect(() => {
     if (!isRunning) return;
     let sampledAtMs = Date.now();

@@ -19,7 +19,10 @@ export function useQuery<Value, Argument = undefined>(
     let isCurrent = true;
     load(context, argument as Argument).then(
       (value) => isCurrent && setState({ status: "loaded", value }),
-      () => isCurrent && setState({ status: "failed" })
+      (error: unknown) => {
+        context.services.logger.logError(`useQuery(${load.name})`, error);
+        if (isCurrent) setState({ status: "failed" });
+      }
     );
     return () => {
       isCurrent = false;

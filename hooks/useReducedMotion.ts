@@ -1,8 +1,10 @@
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** True until the system setting is known, so that no animation starts against it. */
-export function useReducedMotion(): boolean {
+export const ReducedMotionContext = createContext(true);
+
+/** Subscribes to the system setting. True until the setting is known, so that no animation starts against it. */
+export function useSystemReducedMotion(): boolean {
   const [isReduced, setIsReduced] = useState(true);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
@@ -10,4 +12,8 @@ export function useReducedMotion(): boolean {
     return () => subscription.remove();
   }, []);
   return isReduced;
+}
+
+export function useReducedMotion(): boolean {
+  return use(ReducedMotionContext);
 }

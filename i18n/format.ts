@@ -2,34 +2,44 @@ import dayjs from "dayjs";
 import { getCurrencyDigits } from "@/constants/currencies";
 import { CURRENCY_NAMES } from "@/content";
 import type { Instant, LocalDate, MinorUnits } from "@/types/model";
-import { has24HourClock, languageTag, regionCode } from "./deviceLocale";
+import { getNumberLocale, has24HourClock, regionCode } from "./deviceLocale";
 import { i18n } from "./index";
 
 const isMonthFirst = ["US", "CA", "PH"].includes(regionCode ?? "");
 const LONG_DATE = isMonthFirst ? "MMMM D" : "D MMMM";
 const YEAR_SUFFIX = isMonthFirst ? ", YYYY" : " YYYY";
 const DATE_PATTERNS = { short: isMonthFirst ? "MMM D" : "D MMM", long: LONG_DATE, full: `dddd, ${LONG_DATE}` };
-const DATE_PART_PATTERNS = { weekday: "ddd", dayOfMonth: "D", dayAndMonth: DATE_PATTERNS.short, month: "MMMM YYYY" };
+const DATE_PART_PATTERNS = {
+  weekday: "ddd",
+  weekdayName: "dddd",
+  dateWithYear: LONG_DATE + YEAR_SUFFIX,
+  dayOfMonth: "D",
+  dayAndMonth: DATE_PATTERNS.short,
+  month: "MMMM YYYY",
+};
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-/** Constructing a format costs far more than using it, so each is kept. */
+/** Constructing a format costs far more than using it, so each is cached. */
 function getNumberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
   const key = JSON.stringify(options);
-  const format = numberFormats.get(key) ?? new Intl.NumberFormat(languageTag, options);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(getNumberLocale(), options);
   numberFormats.set(key, format);
   return format;
 }
 
-export function formatMoney(amount: MinorUnits, currency: string): string {
-  const digits = getCurrencyDigits(currency);
+export function formatMoney(amount: MinorUnits, currency: string, decimalCount = getCurrencyDigits(currency)): string {
   const format = getNumberFormat({
     style: "currency",
     currency,
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
   });
-  return format.format(amount / 10 ** digits);
+  return format.format(amount / 10 ** getCurrencyDigits(currency));
+}
+
+export function formatWholeMoney(amount: MinorUnits, currency: string): string {
+  return formatMoney(amount, currency, 0);
 }
 
 export function formatMoneyChange(amount: MinorUnits, currency: string): string {
@@ -62,12 +72,7 @@ export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, "0")}`;
 }
 
-export function formatMinutesAndSeconds(totalSeconds: number): string {
-  const wholeSeconds = Math.round(totalSeconds);
-  return i18n.t("common.duration.exact", { minutes: Math.floor(wholeSeconds / 60), seconds: wholeSeconds % 60 });
-}
-
-/** Formats a wait in the largest unit of which it holds at least two. */
+/** Formats `durationMs` in the largest unit of which it holds at least two. */
 export function formatDuration(durationMs: number): string {
   const minutes = Math.ceil(durationMs / 60_000);
   const units = [

@@ -1,4 +1,4 @@
 import type { Notifier } from "./types";
 
-/** Only Android needs a separate grant for punctual notifications. */
+/** Only Android needs a separate grant to deliver a notification at its exact time. */
 export const exactAlarms: Notifier["exactAlarms"] = undefined;

@@ -15,20 +15,6 @@ async function createChannel(): Promise<void> {
   });
 }
 
-async function scheduleNotification(
-  identifier: string,
-  trigger: Notifications.SchedulableNotificationTriggerInput,
-  title: string,
-  body: string
-): Promise<void> {
-  await createChannel();
-  await Notifications.scheduleNotificationAsync({
-    identifier,
-    content: { title, body, sound: true },
-    trigger: { ...trigger, channelId: CHANNEL_ID },
-  });
-}
-
 export function createNotifier(): Notifier {
   Notifications.setNotificationHandler({
     // Android hides the banner when `shouldPlaySound` is false.
@@ -50,18 +36,16 @@ export function createNotifier(): Notifier {
       await createChannel();
       return (await Notifications.requestPermissionsAsync()).status;
     },
-    schedule: (id, fireAt, title, body) =>
-      scheduleNotification(id, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt }, title, body),
-    scheduleDaily: (id, time, title, body) => {
-      const [hour, minute] = time.split(":").map(Number);
-      return scheduleNotification(
-        id,
-        { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute },
-        title,
-        body
-      );
+    schedule: async (identifier, fireAt, title, body) => {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier,
+        content: { title, body, sound: true },
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: CHANNEL_ID },
+      });
     },
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     subscribeToTaps: (listener) => {
       const handleResponse = (response: Notifications.NotificationResponse | null): void => {

@@ -1,16 +1,9 @@
-import { addDays, combineDateAndTime, MINUTE_MS, toLocalDate } from "@/domain/calendar";
-import type { TimeOfDay } from "@/types/model";
+import { MINUTE_MS } from "@/domain/calendar";
 import type { NotificationPermission, Notifier } from "./types";
 
 function getPermission(): NotificationPermission {
   if (typeof Notification === "undefined") return "denied";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
-}
-
-function getNextOccurrenceMs(time: TimeOfDay): number {
-  const today = toLocalDate(Date.now());
-  const todayMs = Date.parse(combineDateAndTime(today, time));
-  return todayMs > Date.now() ? todayMs : Date.parse(combineDateAndTime(addDays(today, 1), time));
 }
 
 /** The Notification API cannot schedule, so a notification fires only while the page is open. */
@@ -37,12 +30,6 @@ export function createNotifier(): Notifier {
     };
   };
 
-  const scheduleDaily: Notifier["scheduleDaily"] = async (id, time, title, body) =>
-    runAt(id, getNextOccurrenceMs(time), () => {
-      void scheduleDaily(id, time, title, body);
-      showNotification(id, title, body);
-    });
-
   return {
     getPermission: async () => getPermission(),
     requestPermission: async () => {
@@ -50,8 +37,8 @@ export function createNotifier(): Notifier {
       return getPermission();
     },
     schedule: async (id, fireAt, title, body) => runAt(id, fireAt.getTime(), () => showNotification(id, title, body)),
-    scheduleDaily,
     cancel: async (id) => clearTimeout(timeouts.get(id)),
+    dismiss: async (id) => delivered.get(id)?.close(),
     dismissAll: async () => delivered.forEach((notification) => notification.close()),
     subscribeToTaps: (listener) => {
       tapListeners.add(listener);

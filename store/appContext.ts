@@ -1,20 +1,36 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Database, DatabaseOpenFailure } from "@/db/database";
 import { createTaskQueue, type TaskQueue } from "@/db/taskQueue";
-import type { GoalPlan } from "@/domain/goalPlan";
+import type { GoalFunding } from "@/domain/goalFunding";
 import type { NotificationPermission, Services } from "@/services/types";
 import type { Summary } from "@/types/history";
 import type { UserData } from "@/types/userData";
+import { INITIAL_CRAVING_STATE, type CravingState } from "./cravingState";
 
 /** Stored data with the figures derived from it. */
 export interface AppData extends UserData {
   summary: Summary;
-  goalPlan: GoalPlan;
+  goalFunding: GoalFunding;
 }
 
 export interface Toast {
   message: string;
   tone: "success" | "error";
+  action?: { label: string; onPress(): void };
+}
+
+export interface Overlay {
+  /** Higher for an overlay that opened later. */
+  id: number;
+  kind: "sheet" | "dialog";
+  requestClose(): void;
+}
+
+export interface OverlayState {
+  /** The open sheets and dialogs, without those of screens that are not focused. */
+  overlays: Overlay[];
+  /** How many screens and sheets hold work that a link must not close. */
+  retainedScreenCount: number;
 }
 
 export interface NotificationAccess {
@@ -29,6 +45,7 @@ export interface AppState {
   data: AppData | null;
   notificationAccess: NotificationAccess | null;
   hasSchedulingError: boolean;
+  craving: CravingState;
   isFollowUpOpen: boolean;
   toast: Toast | null;
 }
@@ -38,6 +55,7 @@ export interface AppContext {
   store: StoreApi<AppState>;
   /** Separate from `store`, so that a tick runs only the selectors that read the time. */
   clockStore: StoreApi<{ nowMs: number }>;
+  overlayStore: StoreApi<OverlayState>;
   services: Services;
   /** Serializes writes together with their state updates, so that each write sees the result of the last. */
   enqueueWrite: TaskQueue;
@@ -50,10 +68,17 @@ export function createAppContext(services: Services): AppContext {
     data: null,
     notificationAccess: null,
     hasSchedulingError: false,
+    craving: INITIAL_CRAVING_STATE,
     isFollowUpOpen: false,
     toast: null,
   }));
-  return { store, clockStore: createStore(() => ({ nowMs: Date.now() })), services, enqueueWrite: createTaskQueue() };
+  return {
+    store,
+    clockStore: createStore(() => ({ nowMs: Date.now() })),
+    overlayStore: createStore<OverlayState>(() => ({ overlays: [], retainedScreenCount: 0 })),
+    services,
+    enqueueWrite: createTaskQueue(),
+  };
 }
 
 export function getDatabase({ store }: AppContext): Database {

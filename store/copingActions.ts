@@ -1,18 +1,25 @@
 import { parseNote } from "@/domain/inputs";
-import { TRIGGERS, type TipState, type Trigger } from "@/types/model";
+import { TRIGGERS, type CopingPlan, type TipState, type Trigger } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch } from "./commit";
 
-export type PersonalPlanInput = Record<Trigger | "quitReason", string>;
+export type CopingPlansInput = Record<Trigger | "quitReason", string>;
 
 /** Stores the reason for quitting and each coping plan. An empty text removes its entry. */
-export function savePersonalPlan(context: AppContext, input: PersonalPlanInput): Promise<AppData> {
+export function saveCopingPlans(context: AppContext, input: CopingPlansInput): Promise<AppData> {
   return commitPatch(context, ({ data }) => ({
     profile: { ...data.profile, quitReason: parseNote(input.quitReason) },
     copingPlans: TRIGGERS.flatMap((trigger) => {
       const text = parseNote(input[trigger]);
       return text === null ? [] : [{ trigger, text }];
     }),
+  }));
+}
+
+/** Stores `plan` in place of any other for its trigger. */
+export function saveCopingPlan(context: AppContext, plan: CopingPlan): Promise<AppData> {
+  return commitPatch(context, ({ data }) => ({
+    copingPlans: [...data.copingPlans.filter(({ trigger }) => trigger !== plan.trigger), plan],
   }));
 }
 

@@ -1,23 +1,26 @@
 import type { Database } from "@/db/database";
 import { classifyOpenFailure, openDatabase } from "@/db/openDatabase";
 import { loadUserData } from "@/db/userData";
-import { toLocalDate } from "@/domain/calendar";
+import { getNow, toLocalDate } from "@/domain/calendar";
+import { classifyError } from "@/services/errorCause";
 import type { Services } from "@/services/types";
 import { createAppContext, type AppContext } from "./appContext";
 import { commitPatch } from "./commit";
-import { deriveFigures } from "./derive";
+import { addDerivedState } from "./derive";
+import { loadCravingState, refreshEpisode } from "./episodeStorage";
 import { refreshNotificationAccess } from "./notificationAccess";
 import { startNotificationSync } from "./notificationSync";
 import { startWidgetSync } from "./widgetSync";
 
-/** Brings the figures to the current date, and stores what follows from that date. Never rejects. */
+/** Recomputes the derived state for the current time, and records today as opened. Never rejects. */
 export async function refreshDate(context: AppContext): Promise<void> {
   if (!context.store.getState().data) return;
   try {
     await commitPatch(context, () => ({}));
-  } catch {
-    // The figures advance without the write. The next successful write stores the same facts.
-    context.store.setState(({ data }) => ({ data: data && deriveFigures(data, toLocalDate(Date.now()), data) }));
+  } catch (error) {
+    context.services.logger.logError("refreshDate", error);
+    // The stored fields stay as they are, so that the next successful write saves their difference.
+    context.store.setState(({ data }) => ({ data: data && addDerivedState(data, getNow(), data) }));
   }
 }
 
@@ -30,19 +33,22 @@ export async function loadApp(context: AppContext): Promise<void> {
     database = await openDatabase(services.databaseFile);
     const today = toLocalDate(Date.now());
     const userData = await database.runTransaction((transaction) => loadUserData(transaction, today));
-    store.setState({ database, data: userData && deriveFigures(userData, today) });
+    store.setState({ database, data: userData && addDerivedState(userData, getNow()) });
   } catch (error) {
-    await database?.close().catch(() => undefined);
-    store.setState({ status: classifyOpenFailure(error) });
+    services.logger.logError("loadApp", error);
+    await database?.close().catch((closeError: unknown) => services.logger.logError("closeDatabase", closeError));
+    store.setState({ status: classifyError(error) === "storageFull" ? "storageFull" : classifyOpenFailure(error) });
     return;
   }
   await refreshDate(context);
+  await loadCravingState(context);
   store.setState({ status: "ready" });
   await refreshNotificationAccess(context);
 }
 
 export async function resumeApp(context: AppContext): Promise<void> {
   await context.enqueueWrite(async () => context.services.timeZoneMonitor?.syncTimeZone());
+  refreshEpisode(context);
   await refreshDate(context);
   await refreshNotificationAccess(context);
 }

@@ -1,93 +1,105 @@
-import { selectDayTotals, selectLastEnteredLog } from "@/db/logQueries";
+import {
+  deleteLogsByDates,
+  linkCravingToNewLog,
+  selectDayTotals,
+  selectLastEnteredLog,
+  selectLogsByDates,
+} from "@/db/logQueries";
 import { repositories } from "@/db/repositories";
-import { toLocalDate } from "@/domain/calendar";
-import { getDayRecord } from "@/domain/dayStatus";
+import { resolveQueries } from "@/db/resolveQueries";
+import { isFutureMark } from "@/domain/dayMarks";
 import { RuleError } from "@/domain/errors";
-import { parseLogTime, parseNote, parsePastDate, type DateTimeInput } from "@/domain/inputs";
-import { getPricePerCigarette } from "@/domain/money";
-import { findRevision } from "@/domain/revisions";
-import type { CigaretteLog, LocalDate, Trigger } from "@/types/model";
+import { listMisdatedDates, parseLog, type LogInput } from "@/domain/logs";
+import { listCreditStartDates } from "@/domain/periods";
+import type { History } from "@/types/history";
+import type { CigaretteLog, LocalDate } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch, type Patch, type WriteScope } from "./commit";
 
-export interface LogInput {
-  /** Null means the moment of the tap for a new log, and the stored instant for an edited one. */
-  dateTime: DateTimeInput | null;
-  trigger: Trigger | null;
-  note: string;
-}
-
-async function refreshLogDates({ transaction, data, today }: WriteScope, dates: LocalDate[]): Promise<Patch> {
-  const [totals, undoableLog] = await Promise.all([
-    selectDayTotals(transaction, dates),
-    selectLastEnteredLog(transaction, today),
-  ]);
-  const dayTotals = new Map(data.history.dayTotals);
-  for (const date of dates) dayTotals.delete(date);
+/** Reads again what memory holds about the entries of `dates`, or of every date when it is omitted. */
+export async function reloadLogData(
+  { transaction, today }: WriteScope,
+  history: History,
+  dates?: LocalDate[]
+): Promise<Patch> {
+  const quitDates = listCreditStartDates(history.periods);
+  const isQuitDateAffected = dates?.some((date) => quitDates.includes(date)) ?? true;
+  const { totals, quitDateLogs, undoableLog } = await resolveQueries({
+    totals: selectDayTotals(transaction, dates),
+    quitDateLogs: isQuitDateAffected
+      ? selectLogsByDates(transaction, quitDates)
+      : Promise.resolve(history.quitDateLogs.filter((log) => quitDates.includes(log.localDate))),
+    undoableLog: selectLastEnteredLog(transaction, today),
+  });
+  const dayTotals = new Map(dates && history.dayTotals);
+  for (const date of dates ?? []) dayTotals.delete(date);
   for (const total of totals) dayTotals.set(total.date, total);
-  return { history: { ...data.history, dayTotals }, undoableLog };
+  return { history: { ...history, dayTotals, quitDateLogs }, undoableLog };
 }
 
 export async function writeLog(scope: WriteScope, input: LogInput, existing?: CigaretteLog): Promise<Patch> {
   const { transaction, data, now } = scope;
-  const isTimeUnchanged = existing !== undefined && input.dateTime === null;
-  const at = isTimeUnchanged ? existing.at : parseLogTime(input.dateTime, now);
-  const localDate = isTimeUnchanged ? existing.localDate : toLocalDate(at);
-  const pricePerCig =
-    existing?.localDate === localDate
-      ? existing.pricePerCig
-      : getPricePerCigarette(findRevision(data.history.revisions, localDate));
-  const values = { at, localDate, pricePerCig, trigger: input.trigger, note: parseNote(input.note) };
-  if (existing) await repositories.cigaretteLogs.upsertRow(transaction, { ...existing, ...values });
-  else await repositories.cigaretteLogs.insertWithNewId(transaction, { ...values, createdAt: now });
-  return refreshLogDates(scope, [localDate, existing?.localDate ?? localDate]);
-}
-
-async function removeLog(scope: WriteScope, log: CigaretteLog): Promise<Patch> {
-  await repositories.cigaretteLogs.deleteRow(scope.transaction, log.id);
-  return refreshLogDates(scope, [log.localDate]);
+  const values = parseLog(input, data.history.prices, now, existing);
+  if (existing) await repositories.cigaretteLogs.upsertRow(transaction, { ...values, id: existing.id });
+  else await repositories.cigaretteLogs.insertWithNewId(transaction, values);
+  return reloadLogData(scope, data.history, [values.localDate, existing?.localDate ?? values.localDate]);
 }
 
 async function requireLog({ transaction }: WriteScope, logId: string): Promise<CigaretteLog> {
   const log = await repositories.cigaretteLogs.selectRow(transaction, logId);
-  if (!log) throw new RuleError("recordMissing");
+  if (!log) throw new RuleError("recordMissing", { logId });
   return log;
 }
 
-/** Adds a log, or edits the one with `logId`. */
-export function saveLog(context: AppContext, input: LogInput, logId?: string): Promise<AppData> {
-  return commitPatch(context, async (scope) =>
-    writeLog(scope, input, logId ? await requireLog(scope, logId) : undefined)
-  );
-}
-
-export function deleteLog(context: AppContext, logId: string): Promise<AppData> {
-  return commitPatch(context, async (scope) => removeLog(scope, await requireLog(scope, logId)));
-}
-
-/** Removes the last log entered today and returns it, or returns null when there is none. */
-export async function undoLastLog(context: AppContext): Promise<CigaretteLog | null> {
-  let removedLog: CigaretteLog | null = null;
-  await commitPatch(context, (scope) => {
-    removedLog = scope.data.undoableLog;
-    return removedLog ? removeLog(scope, removedLog) : {};
+/** Edits the entry with `logId`, or adds one and links the craving with `cravingId` to it. */
+export function saveLog(context: AppContext, input: LogInput, logId?: string, cravingId?: string): Promise<AppData> {
+  return commitPatch(context, async (scope) => {
+    if (logId) return writeLog(scope, input, await requireLog(scope, logId));
+    const patch = await writeLog(scope, input);
+    if (cravingId) await linkCravingToNewLog(scope.transaction, cravingId);
+    return patch;
   });
-  return removedLog;
 }
 
-export function writeDayMark(
-  { data: { history, summary }, today }: WriteScope,
-  isMarked: boolean,
-  date = today
-): Patch {
-  const markedDates = new Set(history.markedDates);
-  if (!isMarked) markedDates.delete(date);
-  else if (getDayRecord(history, summary, parsePastDate(date, today)).hasSmoked) throw new RuleError("dayHasLogs");
-  else markedDates.add(date);
-  return { history: { ...history, markedDates } };
+async function removeLog<Log extends CigaretteLog | null>(
+  context: AppContext,
+  selectLog: (scope: WriteScope) => Promise<Log>
+): Promise<Log> {
+  let log!: Log;
+  await commitPatch(context, async (scope) => {
+    log = await selectLog(scope);
+    if (!log) return {};
+    await repositories.cigaretteLogs.deleteRow(scope.transaction, log.id);
+    return reloadLogData(scope, scope.data.history, [log.localDate]);
+  });
+  return log;
 }
 
-/** `date` defaults to the date of the tap. */
-export function setDayMark(context: AppContext, isMarked: boolean, date?: LocalDate): Promise<AppData> {
-  return commitPatch(context, (scope) => writeDayMark(scope, isMarked, date));
+/** Resolves to the deleted entry, which `restoreLog` puts back. */
+export function deleteLog(context: AppContext, logId: string): Promise<CigaretteLog> {
+  return removeLog(context, (scope) => requireLog(scope, logId));
+}
+
+/** Removes the most recently entered entry that is dated today. Resolves to it, or to null when there is none. */
+export function undoLastLog(context: AppContext): Promise<CigaretteLog | null> {
+  return removeLog(context, async ({ data }) => data.undoableLog);
+}
+
+export function restoreLog(context: AppContext, log: CigaretteLog): Promise<AppData> {
+  return commitPatch(context, async (scope) => {
+    await repositories.cigaretteLogs.upsertRow(scope.transaction, log);
+    return reloadLogData(scope, scope.data.history, [log.localDate]);
+  });
+}
+
+/** Deletes the entries of `listMisdatedDates` and the marks of `isFutureMark`. */
+export function deleteMisdatedRecords(context: AppContext): Promise<AppData> {
+  return commitPatch(context, async (scope) => {
+    const { history } = scope.data;
+    await deleteLogsByDates(scope.transaction, listMisdatedDates(history, scope.today), "all");
+    return reloadLogData(scope, {
+      ...history,
+      marks: history.marks.filter((mark) => !isFutureMark(mark, scope.today)),
+    });
+  });
 }

@@ -5,9 +5,18 @@ async function updateAccess(
   { store, services }: AppContext,
   pendingPermission: Promise<NotificationPermission>
 ): Promise<void> {
-  const permission = await pendingPermission.catch((): NotificationPermission => "denied");
-  const hasExactAlarms = await services.notifier.exactAlarms?.hasAccess().catch(() => undefined);
-  store.setState({ notificationAccess: { permission, lacksExactAlarms: hasExactAlarms === false } });
+  const permission = await pendingPermission.catch((error: unknown): NotificationPermission => {
+    services.logger.logError("getPermission", error);
+    return "denied";
+  });
+  const hasExactAlarms = await services.notifier.exactAlarms
+    ?.hasAccess()
+    .catch((error: unknown) => services.logger.logError("hasExactAlarmAccess", error));
+  // A new `notificationAccess` makes the notification sync retry each failed request.
+  store.setState({
+    notificationAccess: { permission, lacksExactAlarms: hasExactAlarms === false },
+    hasSchedulingError: false,
+  });
 }
 
 export function refreshNotificationAccess(context: AppContext): Promise<void> {

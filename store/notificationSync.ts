@@ -1,75 +1,66 @@
 import { createTaskQueue } from "@/db/taskQueue";
-import { combineDateAndTime } from "@/domain/calendar";
-import { i18n } from "@/i18n";
 import type { Notifier } from "@/services/types";
-import type { Instant, TimeOfDay } from "@/types/model";
-import type { AppContext, AppData } from "./appContext";
+import type { AppContext } from "./appContext";
+import {
+  goalSource,
+  milestoneSource,
+  reminderSource,
+  timerSource,
+  type NotificationRequest,
+  type NotificationSource,
+} from "./notificationSources";
 
-const GOAL_NOTIFICATION_TIME: TimeOfDay = "09:00";
-
-/** The screen that each notification opens, by notification ID. */
-export const NOTIFICATION_ROUTES = { delayTimer: "/sos", dailyReminder: "/", goalDate: "/goals" } as const;
-type NotificationId = keyof typeof NOTIFICATION_ROUTES;
-
-type PlannedNotification = { title: string; body: string } & ({ fireAt: Instant } | { dailyTime: TimeOfDay });
-
-function planNotifications({
-  device,
-  profile,
-  goalPlan,
-}: AppData): Partial<Record<NotificationId, PlannedNotification>> {
-  const plan: Partial<Record<NotificationId, PlannedNotification>> = {};
-  const getText = (id: NotificationId, name = ""): { title: string; body: string } => ({
-    title: i18n.t(`notifications.${id}.title`),
-    body: i18n.t(`notifications.${id}.body`, { name }),
-  });
-  if (device.timerEndsAt) plan.delayTimer = { fireAt: device.timerEndsAt, ...getText("delayTimer") };
-  if (!profile.remindersOn) return plan;
-
-  plan.dailyReminder = { dailyTime: profile.reminderTime, ...getText("dailyReminder") };
-  if (goalPlan.activeGoal?.estimate && goalPlan.basis !== "ifQuitting") {
-    const fireAt = combineDateAndTime(goalPlan.activeGoal.estimate.date, GOAL_NOTIFICATION_TIME);
-    plan.goalDate = { fireAt, ...getText("goalDate", goalPlan.activeGoal.goal.name) };
-  }
-  return plan;
+function applyRequest(notifier: Notifier, id: string, request: NotificationRequest | null): Promise<void> {
+  if (!request) return notifier.cancel(id);
+  return notifier.schedule(id, new Date(request.fireAt), request.title, request.body);
 }
 
-async function applyNotification(notifier: Notifier, id: string, planned: PlannedNotification | null): Promise<void> {
-  if (!planned) return notifier.cancel(id);
-  if ("dailyTime" in planned) return notifier.scheduleDaily(id, planned.dailyTime, planned.title, planned.body);
-  // A past notification was delivered, or is a late inexact alarm. It is neither repeated nor cancelled.
-  if (Date.parse(planned.fireAt) > Date.now())
-    return notifier.schedule(id, new Date(planned.fireAt), planned.title, planned.body);
-}
-
-/** Keeps the scheduled notifications equal to those that the stored data calls for. */
-export function startNotificationSync({ store, services }: AppContext): void {
+/** Each source has its own queue, so that the timer never waits for weeks of reminders. */
+function startSourceSync<Input>({ store, services }: AppContext, source: NotificationSource<Input>): void {
   const enqueueTask = createTaskQueue();
-  const appliedById = new Map<NotificationId, string>();
+  /** The JSON of the request last applied to each ID. It starts empty, because Android drops alarms on a force stop. */
+  const appliedById = new Map<string, string>();
+  let lastInputJson: string | undefined;
 
-  const syncNotifications = async (shouldReschedule: boolean): Promise<void> => {
-    const { data, notificationAccess, status } = store.getState();
-    if (status !== "ready" || !notificationAccess) return;
-    if (shouldReschedule) appliedById.clear();
-    const plan = data && notificationAccess.permission === "granted" ? planNotifications(data) : {};
-    let hasSchedulingError = false;
-    for (const id of Object.keys(NOTIFICATION_ROUTES) as NotificationId[]) {
-      const planned = plan[id] ?? null;
-      const signature = JSON.stringify(planned);
-      if (appliedById.get(id) === signature) continue;
+  const applyInput = async (input: Input | null, shouldReapply: boolean): Promise<void> => {
+    if (shouldReapply) appliedById.clear();
+    const requests = input === null ? [] : source.listRequests(input);
+    const errors: unknown[] = [];
+    for (const id of source.ids) {
+      const request = requests.find((candidate) => candidate.id === id) ?? null;
+      // An unchanged request is not cancelled once it is past, because an inexact alarm fires late.
+      if (appliedById.get(id) === JSON.stringify(request)) continue;
+      const futureRequest = request && Date.parse(request.fireAt) > Date.now() ? request : null;
+      const requestJson = JSON.stringify(futureRequest);
+      if (appliedById.get(id) === requestJson) continue;
       try {
-        await applyNotification(services.notifier, id, planned);
-        appliedById.set(id, signature);
-      } catch {
-        hasSchedulingError = true;
+        await applyRequest(services.notifier, id, futureRequest);
+        appliedById.set(id, requestJson);
+      } catch (error) {
+        errors.push(error);
       }
     }
-    if (hasSchedulingError || shouldReschedule) store.setState({ hasSchedulingError });
+    if (errors.length === 0) return;
+    services.logger.logError("applyNotificationRequest", errors[0]);
+    store.setState({ hasSchedulingError: true });
   };
 
-  store.subscribe((state, previous) => {
-    // Access is read again on every foreground, when the time zone or the exact alarm grant may have changed.
-    const shouldReschedule = state.notificationAccess !== previous.notificationAccess;
-    if (shouldReschedule || state.data !== previous.data) void enqueueTask(() => syncNotifications(shouldReschedule));
+  store.subscribe((state, { notificationAccess: previousAccess }) => {
+    const { status, notificationAccess: access } = state;
+    if (!access || status === "loading" || (source.requiresDatabase && status !== "ready")) return;
+    const input = access.permission === "granted" ? source.selectInput(state) : null;
+    const inputJson = JSON.stringify(input);
+    // Access is read on every foreground, which retries a failed request and follows a changed time zone.
+    if (inputJson === lastInputJson && access === previousAccess) return;
+    lastInputJson = inputJson;
+    void enqueueTask(() => applyInput(input, access.lacksExactAlarms !== previousAccess?.lacksExactAlarms));
   });
+}
+
+/** Keeps the scheduled notifications equal to those that the state calls for, and applies only the differences. */
+export function startNotificationSync(context: AppContext): void {
+  startSourceSync(context, timerSource);
+  startSourceSync(context, goalSource);
+  startSourceSync(context, reminderSource);
+  startSourceSync(context, milestoneSource);
 }

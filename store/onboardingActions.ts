@@ -1,17 +1,20 @@
 import { generateId } from "@/db/generateId";
-import { getNow, toLocalDate } from "@/domain/calendar";
-import { parseHabit, parsePeriodPlan, type HabitInput, type PeriodPlanInput } from "@/domain/inputs";
+import { getEarliest, getNow, toLocalDate } from "@/domain/calendar";
+import { parseApproach, parseHabit, type ApproachInput, type HabitInput } from "@/domain/inputs";
+import { createPeriod } from "@/domain/periods";
+import { setTargetFrom } from "@/domain/targets";
 import { DEFAULT_REMINDER_TIME } from "@/types/model";
 import { getDatabase, type AppContext, type AppData } from "./appContext";
 import { restoreBackup } from "./backupActions";
 
-export type OnboardingInput = HabitInput & PeriodPlanInput & { currency: string };
+export type OnboardingInput = HabitInput & ApproachInput & { currency: string };
 
 export async function completeOnboarding(context: AppContext, input: OnboardingInput): Promise<AppData> {
   const now = getNow();
   const { currency } = input;
   const habit = parseHabit(input, currency);
-  const { mode, startAt, dailyTarget } = parsePeriodPlan(input, now);
+  const today = toLocalDate(now);
+  const approach = parseApproach(input, now);
   const id = await generateId(getDatabase(context));
   return restoreBackup(context, {
     profile: {
@@ -21,12 +24,15 @@ export async function completeOnboarding(context: AppContext, input: OnboardingI
       remindersOn: false,
       reminderTime: DEFAULT_REMINDER_TIME,
       quitReason: null,
+      quitlineRegion: null,
       createdAt: now,
     },
-    trackingPeriods: [{ id, mode, startAt, startDate: toLocalDate(startAt), endDate: null }],
-    profileRevisions: [{ effectiveDate: toLocalDate(startAt < now ? startAt : now), ...habit, dailyTarget }],
+    trackingPeriods: [createPeriod(id, approach, today)],
+    priceRevisions: [{ effectiveDate: toLocalDate(getEarliest(approach.startAt, now)), effectiveAt: null, ...habit }],
+    targetRevisions: setTargetFrom([], today, approach.dailyTarget),
     cigaretteLogs: [],
     dayMarks: [],
+    openedRanges: [],
     shieldAttempts: [],
     savingsGoals: [],
     cravingEvents: [],
@@ -34,5 +40,6 @@ export async function completeOnboarding(context: AppContext, input: OnboardingI
     copingPlans: [],
     tipStates: [],
     tipPurchases: [],
+    promptDismissals: [],
   });
 }

@@ -1,60 +1,57 @@
 import { generateId } from "@/db/generateId";
 import { multiplyLogPrices, repriceLogs } from "@/db/logQueries";
-import { loadDayTotals } from "@/db/userData";
+import { toLocalDate } from "@/domain/calendar";
+import { resolveClockConflict } from "@/domain/clockConflict";
 import { convertGoalTarget, parseConversion, type ConversionInput } from "@/domain/currencyConversion";
-import { reopenUnfundedGoals } from "@/domain/goals";
 import { filterReadyChecks, getMinutesSinceQuit } from "@/domain/milestones";
-import { getQuitAt } from "@/domain/periods";
-import { applyProfileChange, isCorrection, type ProfileChange } from "@/domain/profileChange";
-import { summarizeHistory } from "@/domain/summary";
-import type { Summary } from "@/types/history";
+import { getQuitAt, listCreditStartDates } from "@/domain/periods";
+import { applyProfileChange, type ProfileChange } from "@/domain/profileChange";
+import type { Instant } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
-import { commitPatch } from "./commit";
+import { commitPatch, previewPatch, type Patch, type PatchResult, type WriteScope } from "./commit";
+import { reloadLogData } from "./logActions";
 
-const NO_ABSENCE = { absenceFirstDate: null, absenceLastDate: null };
-
-/** Returns the figures that `change` would produce, without storing anything. */
-export function previewProfileChange({ history, summary }: AppData, change: ProfileChange): Summary {
-  const today = summary.today.date;
-  return summarizeHistory(applyProfileChange(history, change, today, "preview").history, today);
+async function writeProfileChange(scope: WriteScope, change: ProfileChange, effectiveAt = scope.now): Promise<Patch> {
+  const { transaction, data } = scope;
+  const current = resolveClockConflict(data.history, toLocalDate(effectiveAt));
+  const { history, repricing } = applyProfileChange(current, change, effectiveAt, await generateId(transaction));
+  if (repricing) await repriceLogs(transaction, repricing);
+  const quitAt = getQuitAt(history.periods);
+  const isNewQuitDate = quitAt !== null && quitAt !== getQuitAt(data.history.periods);
+  return {
+    ...(await reloadLogData(scope, history, repricing ? undefined : listCreditStartDates(history.periods))),
+    milestoneChecks: isNewQuitDate
+      ? filterReadyChecks(getMinutesSinceQuit(history.periods, Date.parse(effectiveAt)), data.milestoneChecks)
+      : data.milestoneChecks,
+  };
 }
 
-export function changeProfile(context: AppContext, change: ProfileChange): Promise<AppData> {
-  return commitPatch(context, async ({ transaction, data, now, today }) => {
-    const { history, repricing } = applyProfileChange(data.history, change, today, await generateId(transaction));
-    if (repricing) await repriceLogs(transaction, repricing);
+/** `effectiveAt` replaces the device's time when the user said that it is wrong. */
+export function changeProfile(context: AppContext, change: ProfileChange, effectiveAt?: Instant): Promise<AppData> {
+  return commitPatch(context, (scope) => writeProfileChange(scope, change, effectiveAt));
+}
 
-    const corrected = isCorrection(change, today) ? summarizeHistory(history, today) : data.summary;
-    const quitAt = getQuitAt(history.periods);
-    const isNewQuitDate = quitAt !== null && quitAt !== getQuitAt(data.history.periods);
-    const answersAbsence = change.type === "newPeriod" && change.relapseDate !== undefined;
-    return {
-      history,
-      goals: corrected.saved < data.summary.saved ? reopenUnfundedGoals(data.goals, corrected) : data.goals,
-      milestoneChecks: isNewQuitDate
-        ? filterReadyChecks(getMinutesSinceQuit(history.periods, Date.parse(now)), data.milestoneChecks)
-        : data.milestoneChecks,
-      device: answersAbsence ? { ...data.device, ...NO_ABSENCE } : data.device,
-    };
-  });
+/** Returns the data before and after `change`, both as of `effectiveAt`, without storing anything. */
+export function previewProfileChange(
+  context: AppContext,
+  change: ProfileChange,
+  effectiveAt?: Instant
+): Promise<PatchResult> {
+  return previewPatch(context, (scope) => writeProfileChange(scope, change), effectiveAt);
 }
 
 /** Multiplies every stored amount by the rate. Prices stay unrounded, so that Saved and Spent convert exactly. */
 export function convertCurrency(context: AppContext, input: ConversionInput): Promise<AppData> {
-  return commitPatch(context, async ({ transaction, data: { profile, history, goals } }) => {
+  return commitPatch(context, async (scope) => {
+    const { profile, history, goals } = scope.data;
     const { currency } = input;
     const rate = parseConversion(input, history, goals);
-    await multiplyLogPrices(transaction, rate);
-    const revisions = history.revisions.map((revision) => ({ ...revision, packPrice: revision.packPrice * rate }));
+    await multiplyLogPrices(scope.transaction, rate);
+    const prices = history.prices.map((price) => ({ ...price, packPrice: price.packPrice * rate }));
     return {
+      ...(await reloadLogData(scope, { ...history, currency, prices })),
       profile: { ...profile, currency },
-      history: { ...history, currency, revisions, dayTotals: await loadDayTotals(transaction) },
       goals: goals.map((goal) => ({ ...goal, target: convertGoalTarget(goal.target, rate, currency) })),
     };
   });
-}
-
-/** Answers the absence question: the absent days count as they stand. */
-export function confirmAbsence(context: AppContext): Promise<AppData> {
-  return commitPatch(context, ({ data }) => ({ device: { ...data.device, ...NO_ABSENCE } }));
 }

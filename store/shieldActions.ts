@@ -1,14 +1,7 @@
 import { generateId } from "@/db/generateId";
-import { RuleError } from "@/domain/errors";
-import { parseReflectionDraft } from "@/domain/inputs";
-import {
-  countCompletedActivities,
-  EMPTY_SHIELD_PROGRESS,
-  findShieldAttempt,
-  SHIELD_ACTIVITY_COUNT,
-  type ShieldProgress,
-} from "@/domain/shield";
-import type { LocalDate, ShieldAttempt } from "@/types/model";
+import { parseDate } from "@/domain/inputs";
+import { createShieldAttempt, findShieldAttempt, updateShieldAttempt, type ShieldProgress } from "@/domain/shield";
+import type { LocalDate } from "@/types/model";
 import type { AppContext, AppData } from "./appContext";
 import { commitPatch } from "./commit";
 
@@ -18,18 +11,16 @@ export function saveShieldProgress(
   slipDate: LocalDate,
   progress: Partial<ShieldProgress>
 ): Promise<AppData> {
-  return commitPatch(context, async ({ transaction, data: { history, summary }, now, today }) => {
-    if (!summary.shieldableDates.includes(slipDate)) throw new RuleError("shieldUnavailable");
-    const existing = findShieldAttempt(history.shieldAttempts, slipDate);
-    const merged = { ...EMPTY_SHIELD_PROGRESS, startedAt: now, ...existing, ...progress };
-    const attempt: ShieldAttempt = {
-      ...merged,
-      slipDate,
-      reflection: parseReflectionDraft(merged.reflection),
-      completedDate: countCompletedActivities(merged) === SHIELD_ACTIVITY_COUNT ? today : null,
-      id: existing?.id ?? (await generateId(transaction)),
-    };
-    const shieldAttempts = [...history.shieldAttempts.filter((other) => other !== existing), attempt];
+  return commitPatch(context, async ({ transaction, data: { history, summary }, now }) => {
+    const existing = findShieldAttempt(history.shieldAttempts, parseDate(slipDate));
+    const attempt = updateShieldAttempt(
+      existing ?? createShieldAttempt(await generateId(transaction), slipDate, now),
+      progress,
+      summary
+    );
+    const shieldAttempts = existing
+      ? history.shieldAttempts.map((other) => (other === existing ? attempt : other))
+      : [...history.shieldAttempts, attempt];
     return { history: { ...history, shieldAttempts } };
   });
 }

@@ -1,7 +1,9 @@
 import { generateId } from "@/db/generateId";
+import { canMarkDay } from "@/domain/dayMarks";
 import type { AppContext } from "./appContext";
 import { commitPatch } from "./commit";
-import { writeDayMark, writeLog } from "./logActions";
+import { writeDayMark } from "./dayActions";
+import { writeLog } from "./logActions";
 
 export type WidgetCommand = "log" | "smokeFree";
 export type RedemptionResult = "written" | "invalidToken" | "dayHasLogs";
@@ -17,7 +19,7 @@ export async function redeemWidgetToken(
     if (token !== scope.data.device.widgetToken) return {};
     const device = { ...scope.data.device, widgetToken: await generateId(scope.transaction) };
     // A refused mark still uses the token, so that a replay cannot mark a later date.
-    result = command === "smokeFree" && scope.data.summary.today.hasSmoked ? "dayHasLogs" : "written";
+    result = command === "smokeFree" && !canMarkDay(scope.data.summary.today) ? "dayHasLogs" : "written";
     if (result === "dayHasLogs") return { device };
     const patch =
       command === "log"

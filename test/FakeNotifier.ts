@@ -22,12 +22,12 @@ export class FakeNotifier {
     this.scheduled[id] = { fireAt: fireAt.toISOString(), title, body };
   }
 
-  async scheduleDaily(id, time, title, body) {
-    this.scheduled[id] = { time, title, body };
-  }
-
   async cancel(id) {
     delete this.scheduled[id];
+  }
+
+  async dismiss(id) {
+    this.delivered = this.delivered.filter((deliveredId) => deliveredId !== id);
   }
 
   async dismissAll() {

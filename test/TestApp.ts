@@ -5,6 +5,7 @@ import { exportBackup, restoreBackup } from "@/store/backupActions";
 import { startApp } from "@/store/lifecycleActions";
 import { saveLog } from "@/store/logActions";
 import { buildBackup, THREE_DAYS_AFTER_QUIT } from "./builders";
+import { FakeLogger } from "./FakeLogger";
 import { FakeNotifier } from "./FakeNotifier";
 import { MemoryDatabaseFile, sqlJs } from "./MemoryDatabaseFile";
 
@@ -20,6 +21,7 @@ export function setNow(instant) {
 
 export function createTestServices(overrides = {}) {
   return {
+    logger: new FakeLogger(),
     databaseFile: new MemoryDatabaseFile(),
     notifier: new FakeNotifier(),
     tipStore: createFakeTipStore(),

@@ -1,4 +1,7 @@
-/** Builders for backup files. The default profile quit on 1 January 2027 at 20 a day and €8.50 for 20. */
+/** Builders for version 1 backups. The default profile quit on 1 January 2027 at 20 a day and €8.50 for 20. */
+import { parseBackup, serializeBackup } from "@/domain/backupFile";
+import { MIN_DATE } from "@/domain/calendar";
+
 let idCount = 0;
 
 export const THREE_DAYS_AFTER_QUIT = "2027-01-04T14:00:00.000Z";
@@ -83,7 +86,7 @@ export function buildBackup(overrides = {}) {
   };
 }
 
-export function buildReducerBackup(dailyTarget, overrides = {}) {
+export function buildReduceBackup(dailyTarget, overrides = {}) {
   return buildBackup({
     trackingPeriods: [buildPeriod("reduce", "2027-01-01")],
     profileRevisions: [buildRevision({ dailyTarget })],
@@ -91,6 +94,22 @@ export function buildReducerBackup(dailyTarget, overrides = {}) {
   });
 }
 
-export function buildContemplatorBackup(overrides = {}) {
+export function buildContemplateBackup(overrides = {}) {
   return buildBackup({ trackingPeriods: [buildPeriod("contemplate", "2027-01-01")], ...overrides });
 }
+
+/** Converts a version 1 backup to the current version, as if the app had been opened every day, then applies `overrides`. */
+export function buildCurrentBackup(backup = buildBackup(), { creditTime = null, ...overrides } = {}) {
+  const current = JSON.parse(serializeBackup(parseBackup(JSON.stringify(backup)), THREE_DAYS_AFTER_QUIT));
+  current.trackingPeriods.at(-1).creditTime = creditTime;
+  return { ...current, openedRanges: [{ firstDate: MIN_DATE, lastDate: "2199-12-31" }], ...overrides };
+}
+
+export const ONBOARDING_INPUT = {
+  mode: "quit",
+  quitDateTime: null,
+  baselinePerDay: "20",
+  perPack: "20",
+  packPrice: "8,50",
+  currency: "EUR",
+};

@@ -2,12 +2,15 @@ import type {
   CigaretteLog,
   CopingPlan,
   CravingEvent,
+  DateRange,
   DayMark,
   MilestoneCheck,
+  PriceRevision,
   Profile,
-  ProfileRevision,
+  PromptDismissal,
   SavingsGoal,
   ShieldAttempt,
+  TargetRevision,
   TipPurchase,
   TipState,
   TrackingPeriod,
@@ -17,9 +20,11 @@ import type {
 export interface Backup {
   profile: Profile;
   trackingPeriods: TrackingPeriod[];
-  profileRevisions: ProfileRevision[];
+  priceRevisions: PriceRevision[];
+  targetRevisions: TargetRevision[];
   cigaretteLogs: CigaretteLog[];
   dayMarks: DayMark[];
+  openedRanges: DateRange[];
   shieldAttempts: ShieldAttempt[];
   savingsGoals: SavingsGoal[];
   cravingEvents: CravingEvent[];
@@ -27,6 +32,7 @@ export interface Backup {
   copingPlans: CopingPlan[];
   tipStates: TipState[];
   tipPurchases: TipPurchase[];
+  promptDismissals: PromptDismissal[];
 }
 
 export type BackupCollection = Exclude<keyof Backup, "profile">;

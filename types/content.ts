@@ -16,6 +16,8 @@ export interface Tip {
   /** True for advice that cannot be followed during a craving. */
   isPlanning: boolean;
   text: string;
+  /** Replaces `text` for a user who has not quit. */
+  reduceText?: string;
 }
 
 export interface Quitline {

@@ -2,15 +2,15 @@ import type { History } from "./history";
 import type {
   CigaretteLog,
   CopingPlan,
-  CravingEvent,
   DeviceState,
   MilestoneCheck,
   Profile,
+  PromptDismissal,
   SavingsGoal,
   TipState,
 } from "./model";
 
-/** The stored data that is kept in memory. Logs and cravings stay in the database, apart from the two rows here. */
+/** The stored data that is kept in memory. Logs and cravings stay in the database, apart from the one row here. */
 export interface UserData {
   profile: Profile;
   device: DeviceState;
@@ -19,7 +19,7 @@ export interface UserData {
   milestoneChecks: MilestoneCheck[];
   copingPlans: CopingPlan[];
   tipStates: TipState[];
-  /** The last log entered today. */
+  dismissals: PromptDismissal[];
+  /** The most recently entered log that is dated today. */
   undoableLog: CigaretteLog | null;
-  activeCraving: CravingEvent | null;
 }

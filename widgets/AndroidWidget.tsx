@@ -80,8 +80,8 @@ export function AndroidWidget({ content, scheme, isMedium }: AndroidWidgetProps)
         <LinkButton
           label={content.smokeFreeLabel}
           uri={content.smokeFreeUrl}
-          style={{ backgroundColor: colors.primaryContainer, width: 92 }}
-          textStyle={{ color: colors.primary }}
+          style={{ backgroundColor: content.isSmokeFree ? colors.primary : colors.primaryContainer, width: 92 }}
+          textStyle={{ color: content.isSmokeFree ? colors.onPrimary : colors.primary }}
         />
       )}
       {isMedium && (

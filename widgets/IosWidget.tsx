@@ -89,7 +89,12 @@ function IosWidget({ content, palettes }: IosWidgetProps, environment: WidgetEnv
       <Spacer />
       <Link destination={content.logUrl}>{plus}</Link>
       <VStack spacing={8}>
-        {renderButton(content.smokeFreeLabel, content.smokeFreeUrl, colors.primary, colors.primaryContainer)}
+        {renderButton(
+          content.smokeFreeLabel,
+          content.smokeFreeUrl,
+          content.isSmokeFree ? colors.onPrimary : colors.primary,
+          content.isSmokeFree ? colors.primary : colors.primaryContainer
+        )}
         {renderButton(content.sosLabel, content.sosUrl, colors.onSos, colors.sos)}
       </VStack>
     </HStack>

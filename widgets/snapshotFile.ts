@@ -14,9 +14,8 @@ export function writeSnapshot(snapshot: WidgetSnapshot): void {
 
 /** Resolves to the empty snapshot when none has been published. */
 export async function readSnapshot(): Promise<WidgetSnapshot> {
-  try {
-    return JSON.parse(await new File(Paths.document, FILE_NAME).text()) as WidgetSnapshot;
-  } catch {
-    return buildEmptyWidgetSnapshot(toLocalDate(Date.now()));
-  }
+  const file = new File(Paths.document, FILE_NAME);
+  return file.exists
+    ? (JSON.parse(await file.text()) as WidgetSnapshot)
+    : buildEmptyWidgetSnapshot(toLocalDate(Date.now()));
 }

@@ -3,7 +3,7 @@ import { formatDate, formatDatePart } from "@/i18n/format";
 import type { LocalDate } from "@/types/model";
 import type { WidgetSnapshot } from "@/types/widget";
 
-/** The finished text and links of a widget. No value is null, because iOS stores them in a property list. */
+/** The formatted text and links of a widget. No value is null, because iOS stores them in a property list. */
 export interface WidgetContent extends Omit<WidgetSnapshot, "date" | "count"> {
   count: string;
   weekday: string;
@@ -15,24 +15,27 @@ export interface WidgetContent extends Omit<WidgetSnapshot, "date" | "count"> {
   sosLabel: string;
 }
 
-/** Returns what a widget shows on `date`. The count belongs to the snapshot's own date only. */
+/** Returns what a widget shows on `date`. The count and the mark belong to the snapshot's own date only. */
 export function buildWidgetContent(
-  { date: snapshotDate, count: snapshotCount, ...links }: WidgetSnapshot,
+  { date: snapshotDate, count: snapshotCount, ...snapshot }: WidgetSnapshot,
   date: LocalDate
 ): WidgetContent {
   const count = date === snapshotDate ? snapshotCount : 0;
+  const isSmokeFree = date === snapshotDate && snapshot.isSmokeFree;
+  const formatCaption = (day: string): string => (isSmokeFree ? i18n.t("widgets.markedDay", { day }) : day);
   return {
-    ...links,
+    ...snapshot,
+    isSmokeFree,
     count: String(count),
-    weekday: formatDatePart(date, "weekday"),
+    weekday: formatCaption(formatDatePart(date, "weekday")),
     countLabel: i18n.t("widgets.countLabel", {
-      cigarettes: i18n.t("common.cigarettes", { count }),
+      status: isSmokeFree ? i18n.t("widgets.marked") : i18n.t("common.cigarettes", { count }),
       date: formatDate(date, "full"),
     }),
-    todayLabel: i18n.t("home.title"),
-    todayCountLabel: `${count} ${i18n.t("home.todayCount", { count })}`,
-    logLabel: i18n.t("log.title"),
-    smokeFreeLabel: i18n.t("widgets.smokeFree"),
+    todayLabel: formatCaption(i18n.t("widgets.today")),
+    todayCountLabel: isSmokeFree ? i18n.t("widgets.marked") : i18n.t("widgets.todayCount", { count }),
+    logLabel: i18n.t("widgets.log"),
+    smokeFreeLabel: i18n.t(isSmokeFree ? "widgets.marked" : "widgets.smokeFree"),
     sosLabel: i18n.t("widgets.sos"),
   };
 }

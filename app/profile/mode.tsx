@@ -4,5 +4,5 @@ import { ModeScreen } from "@/components/profile/ModeScreen";
 
 export default function Mode(): ReactNode {
   const { mode, reason } = useLocalSearchParams<{ mode?: string; reason?: string }>();
-  return <ModeScreen initialMode={mode} answersAbsence={reason === "absence"} />;
+  return <ModeScreen initialMode={mode} followsRelapse={reason === "relapse"} />;
 }

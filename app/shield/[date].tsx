@@ -3,5 +3,5 @@ import type { ReactNode } from "react";
 import { ShieldScreen } from "@/components/shield/ShieldScreen";
 
 export default function Shield(): ReactNode {
-  return <ShieldScreen slipDate={useLocalSearchParams<{ date: string }>().date} />;
+  return <ShieldScreen date={useLocalSearchParams<{ date: string }>().date} />;
 }

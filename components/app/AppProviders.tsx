@@ -6,7 +6,9 @@ import { Appearance, Platform, useColorScheme } from "react-native";
 import { Palettes } from "@/constants/colors";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
 import { StoreContext, useAppState } from "@/hooks/useAppState";
+import { ReducedMotionContext, useSystemReducedMotion } from "@/hooks/useReducedMotion";
 import { ColorSchemeContext } from "@/hooks/useTheme";
+import { useToastLifecycle } from "@/hooks/useToastLifecycle";
 import { i18n } from "@/i18n";
 import type { AppContext } from "@/store/appContext";
 
@@ -31,6 +33,7 @@ function ColorSchemeProvider({ children }: { children: ReactNode }): ReactNode {
 
 function LifecycleObserver(): ReactNode {
   useAppLifecycle();
+  useToastLifecycle();
   return null;
 }
 
@@ -39,7 +42,9 @@ export function AppProviders({ context, children }: { context: AppContext; child
     <StoreContext value={context}>
       <LifecycleObserver />
       <I18nextProvider i18n={i18n}>
-        <ColorSchemeProvider>{children}</ColorSchemeProvider>
+        <ReducedMotionContext value={useSystemReducedMotion()}>
+          <ColorSchemeProvider>{children}</ColorSchemeProvider>
+        </ReducedMotionContext>
       </I18nextProvider>
     </StoreContext>
   );

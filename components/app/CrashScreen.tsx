@@ -1,25 +1,27 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ExportRow } from "@/components/backup/ExportRow";
+import { ErrorLogRow } from "@/components/failure/ErrorLogRow";
 import { Button, Card, EmptyState, Screen } from "@/components/ui";
-import { useAppState } from "@/hooks/useAppState";
+import { useAppContext, useAppState } from "@/hooks/useAppState";
 import { AppColumn } from "./AppColumn";
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const hasData = useAppState((state) => state.data !== null);
+  const { logger } = useAppContext().services;
+  useEffect(() => logger.logError("render", error), [logger, error]);
   return (
     <AppColumn>
       <Screen title={t("common.appName")}>
         <EmptyState icon="circleAlert" tone="warning" title={t("startup.crash.title")} body={t("startup.crash.body")}>
           <Button label={t("common.retry")} onPress={retry} />
         </EmptyState>
-        {hasData && (
-          <Card list>
-            <ExportRow />
-          </Card>
-        )}
+        <Card list>
+          {hasData && <ExportRow />}
+          <ErrorLogRow />
+        </Card>
       </Screen>
     </AppColumn>
   );

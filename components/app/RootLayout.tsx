@@ -1,24 +1,15 @@
 import { hideAsync } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { FollowUpSheet } from "@/components/sos/FollowUpSheet";
-import { Column, Spinner } from "@/components/ui";
+import { Spinner } from "@/components/ui";
+import { SheetPreloader } from "@/components/ui/sheet/SheetPreloader";
 import { useAppState } from "@/hooks/useAppState";
 import { AppColumn } from "./AppColumn";
 import { RootStack } from "./RootStack";
 import { StartupFailureScreen } from "./StartupFailureScreen";
-import { ToastHost } from "./ToastHost";
 
-/** Shows the follow-up sheet over `children`, and hides them from TalkBack meanwhile. */
-function FollowUpHost({ children }: { children: ReactNode }): ReactNode {
-  const isOpen = useAppState((state) => state.isFollowUpOpen && state.data !== null);
-  return (
-    <>
-      <Column fill collapsable={false} importantForAccessibility={isOpen ? "no-hide-descendants" : "auto"}>
-        {children}
-      </Column>
-      {isOpen && <FollowUpSheet />}
-    </>
-  );
+function FollowUpHost(): ReactNode {
+  return useAppState((state) => state.isFollowUpOpen && state.data !== null) && <FollowUpSheet />;
 }
 
 /** Renders no navigator until the data has loaded, because a guarded route would lose a cold-start link. */
@@ -32,13 +23,14 @@ export function RootLayout(): ReactNode {
       {status === "loading" ? (
         <Spinner />
       ) : status === "ready" ? (
-        <FollowUpHost>
+        <>
           <RootStack />
-        </FollowUpHost>
+          <FollowUpHost />
+          <SheetPreloader />
+        </>
       ) : (
         <StartupFailureScreen failure={status} />
       )}
-      <ToastHost />
     </AppColumn>
   );
 }

@@ -1,44 +1,30 @@
-import { Stack, type NativeStackNavigationOptions } from "expo-router";
+import { Stack, useNavigationContainerRef } from "expo-router";
+import type { Route } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { useAppState } from "@/hooks/useAppState";
+import { getScreenOptions, getSheetId, SHEET_ROUTES } from "./stackOptions";
+import { renderStack, renderStackScene } from "./StackScene";
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "transparentModal",
-  animation: "none",
-  contentStyle: { backgroundColor: "transparent" },
-};
-
-/** A route that is missing from these lists would be reachable without a profile. */
-const SHEET_ROUTES = ["log", "smokefree", "goal-form"];
-const SCREEN_ROUTES = [
-  "sos",
-  "cravings",
-  "plan",
-  "day/[date]",
-  "shield/[date]",
-  "goal/[id]",
-  "savings",
-  "profile/mode",
-  "profile/quit-date",
-  "profile/target",
-  "profile/habit",
-  "profile/currency",
-  "help",
-  "support",
-];
-
+/**
+ * The stack only ever changes at its top. iOS presents a sheet and every route above it as modal view controllers,
+ * which react-native-screens can neither reorder nor remove from the middle.
+ */
 export function RootStack(): ReactNode {
   const hasProfile = useAppState((state) => state.data !== null);
+  const navigation = useNavigationContainerRef();
   return (
-    <Stack screenOptions={SCREEN_OPTIONS}>
+    <Stack screenOptions={getScreenOptions} layout={renderStack} screenLayout={renderStackScene}>
       <Stack.Protected guard={hasProfile}>
         <Stack.Screen name="(tabs)" dangerouslySingular />
-        {SCREEN_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} dangerouslySingular />
-        ))}
+        <Stack.Screen name="sos" />
         {SHEET_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            dangerouslySingular={(_name, params) =>
+              getSheetId(params, (navigation.getCurrentRoute() as Route<string> | undefined)?.params)
+            }
+          />
         ))}
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile}>

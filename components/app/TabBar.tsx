@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CelebrationHost } from "@/components/goals/CelebrationHost";
+import { ReadyCountBadge } from "@/components/recovery/ReadyCountBadge";
 import { SosButton } from "@/components/sos/SosButton";
-import { Column, Icon, Row, Text, Touchable } from "@/components/ui";
+import { Icon, Row, Text, Touchable } from "@/components/ui";
+import { SheetUnderlay } from "@/components/ui/sheet/SheetUnderlay";
 import { useStyles } from "./TabBar.styles";
 
 const TABS = [
@@ -38,16 +39,16 @@ const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabBu
       <Text variant="columnLabel" color={color}>
         {t(`common.tabs.${tab.id}`)}
       </Text>
+      {tab.id === "recovery" && <ReadyCountBadge />}
     </Touchable>
   );
 });
 
-const Dock = memo(function Dock(): ReactNode {
+const SosDock = memo(function SosDock(): ReactNode {
   return (
-    <Column gap="sm" style={useStyles().dock}>
-      <CelebrationHost />
+    <View style={useStyles().dock}>
       <SosButton />
-    </Column>
+    </View>
   );
 });
 
@@ -55,8 +56,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="navigation" aria-label={t("common.navigation")}>
-      <Dock />
+    <SheetUnderlay role="navigation" aria-label={t("common.navigation")}>
+      <SosDock />
       <Row role="tablist" gap="none" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {TABS.map((tab) => (
           <TabButton
@@ -67,6 +68,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           />
         ))}
       </Row>
-    </View>
+    </SheetUnderlay>
   );
 }

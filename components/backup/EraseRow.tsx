@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Dialog, ListRow } from "@/components/ui";
-import { useAction } from "@/hooks/useAction";
-import { eraseAllData } from "@/store/backupActions";
+import { ListRow } from "@/components/ui";
+import { EraseDialog } from "./EraseDialog";
 
 export function EraseRow(): ReactNode {
   const { t } = useTranslation();
-  const erase = useAction(eraseAllData, { repeat: "once" });
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -17,17 +15,7 @@ export function EraseRow(): ReactNode {
         detail={t("backup.eraseHint")}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <Dialog
-          isDestructive
-          title={t("backup.eraseTitle")}
-          body={t("backup.eraseBody")}
-          confirmLabel={t("backup.eraseConfirm")}
-          action={erase}
-          onConfirm={erase.run}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <EraseDialog onCancel={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog, Notice } from "@/components/ui";
-import { openTab } from "@/hooks/navigation";
+import { openTabUnlessRetained } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
 import { formatDate } from "@/i18n/format";
@@ -21,14 +21,14 @@ export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): 
     if (!(await restore.run(backup, setPercent))) return;
     onClose();
     showToast(context, t("backup.restored"));
-    if (replacesData) openTab("/");
+    if (replacesData) openTabUnlessRetained(context, "/");
   };
 
   const contents = t("backup.contents", {
     date: formatDate(backup.trackingPeriods.map((period) => period.startDate).sort()[0]),
-    logs: t("backup.logs", { count: backup.cigaretteLogs.length }),
+    logs: t("backup.logs", { count: backup.cigaretteLogs.reduce((sum, log) => sum + log.quantity, 0) }),
     cravings: t("backup.cravings", { count: backup.cravingEvents.length }),
-    goals: t("backup.goals", { count: backup.savingsGoals.length }),
+    goals: t("backup.goals", { count: backup.savingsGoals.filter((goal) => !goal.deletedAt).length }),
   });
   return (
     <Dialog

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ErrorMessage, ListRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { pickBackup } from "@/store/backupActions";
 import type { Backup } from "@/types/backup";
 import { RestoreDialog } from "./RestoreDialog";
 
-export function RestoreRow(): ReactNode {
+/** `onErrorLayout` is called once an error message has taken its space below the row. */
+export function RestoreRow({ onErrorLayout }: { onErrorLayout?: () => void }): ReactNode {
   const { t } = useTranslation();
   // Not every browser reports a cancelled picker, so a pending pick must not block the next one.
   const pick = useAction(pickBackup, { repeat: "queue", fallbackError: "fileUnreadable" });
@@ -28,7 +30,11 @@ export function RestoreRow(): ReactNode {
         testID="backup-restore"
         onPress={chooseFile}
       />
-      <ErrorMessage message={pick.error && `${pick.error} ${t("backup.unchanged")}`} testID="backup-error" />
+      {pick.error && (
+        <View onLayout={onErrorLayout}>
+          <ErrorMessage message={`${pick.error} ${t("backup.unchanged")}`} testID="backup-error" />
+        </View>
+      )}
       {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
     </>
   );

@@ -1,115 +1,79 @@
-import type { ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, EmptyState, LinearProgress, QueryView, Row, Screen, Text } from "@/components/ui";
-import { MIN_SAMPLE_COUNT, type CravingRecord } from "@/domain/cravingRecord";
+import { BelowFold, Button, Card, EmptyState, ErrorMessage, QueryView, Screen, Section } from "@/components/ui";
+import { playHaptic } from "@/hooks/haptics";
 import { goBack } from "@/hooks/navigation";
-import { useQuery } from "@/hooks/useQuery";
-import { formatMinutesAndSeconds, formatNumber } from "@/i18n/format";
-import { loadCravingRecord } from "@/store/queries";
+import { showUndoToast } from "@/hooks/showUndoToast";
+import { useAction } from "@/hooks/useAction";
+import { useAppContext, useToday } from "@/hooks/useAppState";
+import { useCravingQuery } from "@/hooks/useCravingQueries";
+import { addResistedCraving, deleteCraving } from "@/store/cravingActions";
+import { loadCravingHistory, type CravingHistory } from "@/store/cravingQueries";
+import { CravingPatternsCard } from "./CravingPatternsCard";
+import { CravingRow } from "./CravingRow";
+import { CravingSummaryCard } from "./CravingSummaryCard";
+import { CravingTrendCard } from "./CravingTrendCard";
 
-interface FigureCardProps {
-  name: "overall" | "duration" | "intensity" | "hardestTime";
-  /** Null until enough events support the figure. */
-  figure: { value: string; basis: string } | null;
-}
+const INITIAL_ROW_COUNT = 5;
+const PAGE_ROW_COUNT = 25;
 
-function FigureCard({ name, figure }: FigureCardProps): ReactNode {
+function AddCravingButton(): ReactNode {
   const { t } = useTranslation();
+  const context = useAppContext();
+  const add = useAction(addResistedCraving);
+  const addCraving = async (): Promise<void> => {
+    const event = (await add.run())?.value;
+    if (!event) return;
+    playHaptic("success");
+    showUndoToast(context, t("cravings.added"), () => deleteCraving(context, event.id));
+  };
   return (
-    <Card gap="xs" testID={`craving-${name}`}>
-      <Text variant="label" headingLevel={2}>
-        {t(`cravings.${name}.title`)}
-      </Text>
-      {figure && <Text variant="heading">{figure.value}</Text>}
-      <Text variant="caption">{figure?.basis ?? t(`cravings.${name}.missing`)}</Text>
-    </Card>
+    <>
+      <ErrorMessage message={add.error} />
+      <Button variant="tonal" icon="plus" label={t("cravings.add")} testID="craving-add" onPress={addCraving} />
+    </>
   );
 }
 
-function ToolResults({ tools }: Pick<CravingRecord, "tools">): ReactNode {
+function HistorySections({ totals, trend, events, onShowMore }: CravingHistory & { onShowMore(): void }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Card testID="craving-tools">
-      <Text variant="label" headingLevel={2}>
-        {t("cravings.tools.title")}
-      </Text>
-      {tools.length === 0 && <Text variant="caption">{t("cravings.tools.missing")}</Text>}
-      {tools.map(({ tool, resistedCount, answeredCount }) => (
-        <Column key={tool} gap="xs">
-          <Row spread wrap>
-            <Text variant="strong">{t(`sos.tools.${tool}`)}</Text>
-            <Text variant="caption">{t("cravings.tools.value", { resistedCount, answeredCount })}</Text>
-          </Row>
-          <LinearProgress label={t(`sos.tools.${tool}`)} percent={(100 * resistedCount) / answeredCount} />
-        </Column>
-      ))}
-    </Card>
-  );
-}
-
-function RecordFigures({ record }: { record: CravingRecord }): ReactNode {
-  const { t } = useTranslation();
-  const { eventCount, overall, duration, intensity, tools, hardestTime } = record;
-  if (eventCount < MIN_SAMPLE_COUNT) {
-    return (
-      <EmptyState icon="award" title={t("cravings.emptyTitle")} body={t("cravings.emptyBody", { count: eventCount })} />
-    );
+  if (events.length === 0) {
+    return <EmptyState icon="waves" title={t("cravings.emptyTitle")} body={t("cravings.emptyBody")} />;
   }
   return (
     <>
-      <FigureCard
-        name="overall"
-        figure={
-          overall && {
-            value: t("cravings.outcome", { ...overall }),
-            basis: t("cravings.overall.basis", { count: overall.answeredCount }),
-          }
-        }
-      />
-      <FigureCard
-        name="duration"
-        figure={
-          duration && {
-            value: formatMinutesAndSeconds(duration.medianSeconds),
-            basis: t("cravings.duration.basis", { count: duration.sampleCount }),
-          }
-        }
-      />
-      <FigureCard
-        name="intensity"
-        figure={
-          intensity && {
-            value: t("cravings.intensity.value", {
-              before: formatNumber(intensity.meanBefore, 1),
-              after: formatNumber(intensity.meanAfter, 1),
-            }),
-            basis: t("cravings.intensity.basis", { count: intensity.sampleCount }),
-          }
-        }
-      />
-      <ToolResults tools={tools} />
-      <FigureCard
-        name="hardestTime"
-        figure={
-          hardestTime && {
-            value: hardestTime.dayParts.map((part) => t(`cravings.dayParts.${part}`)).join("\n"),
-            basis: t(`cravings.hardestTime.${hardestTime.dayParts.length > 1 ? "basisTied" : "basis"}`, {
-              count: hardestTime.count,
-              eventCount,
-            }),
-          }
-        }
-      />
-      <Text variant="caption">{t("cravings.caveat")}</Text>
+      <CravingSummaryCard totals={totals} trend={trend} />
+      <CravingTrendCard days={trend.days} />
+      <Section title={t("cravings.list.title")}>
+        <Card list>
+          {events.map((event) => (
+            <CravingRow key={event.id} event={event} />
+          ))}
+          {events.length < totals.eventCount && (
+            <Button variant="plain" icon="chevronDown" label={t("cravings.list.more")} onPress={onShowMore} />
+          )}
+        </Card>
+      </Section>
+      <BelowFold>
+        <CravingPatternsCard />
+      </BelowFold>
     </>
   );
 }
 
 export function CravingHistoryScreen(): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
+  const [limit, setLimit] = useState(INITIAL_ROW_COUNT);
+  const query = useCravingQuery(
+    loadCravingHistory,
+    useMemo(() => ({ today, limit }), [today, limit])
+  );
   return (
-    <Screen title={t("cravings.title")} onBack={goBack}>
-      <QueryView query={useQuery(loadCravingRecord)}>{(record) => <RecordFigures record={record} />}</QueryView>
+    <Screen title={t("cravings.title")} onBack={goBack} footer={<AddCravingButton />}>
+      <QueryView query={query}>
+        {(history) => <HistorySections {...history} onShowMore={() => setLimit(limit + PAGE_ROW_COUNT)} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,54 +1,46 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ShieldCard } from "@/components/shield/ShieldCard";
-import { Badge, Button, Card, ErrorMessage, IconButton, Row, Screen, Text } from "@/components/ui";
-import { TemporalInput } from "@/components/ui/form";
-import { addDays } from "@/domain/calendar";
+import type { ScrollView } from "react-native";
+import { Button, ScreenFrame, ScreenScroll } from "@/components/ui";
+import { getEarliest, getStartOfMonth } from "@/domain/calendar";
 import { getDayRecord } from "@/domain/dayStatus";
-import { parsePastDate } from "@/domain/inputs";
+import { parseCalendarDate } from "@/domain/monthCalendar";
 import { tryParse } from "@/hooks/describeError";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
-import { formatDate } from "@/i18n/format";
-import type { DayRecord } from "@/types/history";
-import { describeDayCount, getStatusBadge, getStatusKey } from "./dayLabels";
-import { DayLogList } from "./DayLogList";
-import { DayMarkButton } from "./DayMarkButton";
+import type { LocalDate } from "@/types/model";
+import { DayDetails } from "./DayDetails";
+import { EndedAttempts } from "./EndedAttempts";
+import { FutureEntriesCard } from "./FutureEntriesCard";
+import { MonthCalendar } from "./MonthCalendar";
 
-function DayDetails({ day }: { day: DayRecord }): ReactNode {
-  const { t } = useTranslation();
-  const statusKey = getStatusKey(day);
-  return (
-    <>
-      <Card>
-        <Row spread wrap>
-          <Text variant="title" headingLevel={2}>
-            {formatDate(day.date, "full")}
-          </Text>
-          <Badge {...getStatusBadge(statusKey)} />
-        </Row>
-        <Text color="onSurfaceVariant">{t(`day.explanation.${statusKey}`)}</Text>
-        {(day.status !== "smokeFree" || day.isMarked) && <DayMarkButton day={day} />}
-      </Card>
-      <ShieldCard day={day} />
-      <Text variant="label" headingLevel={2}>
-        {describeDayCount(day)}
-      </Text>
-      <DayLogList day={day} />
-    </>
-  );
-}
-
+/** `initialDate` is an unchecked link parameter. One outside the calendar opens today. */
 export function DayScreen({ initialDate }: { initialDate: string }): ReactNode {
   const { t } = useTranslation();
-  const { history, summary } = useAppData((data) => data);
+  const history = useAppData((data) => data.history);
+  const summary = useAppData((data) => data.summary);
   const today = summary.today.date;
-  const [dateText, setDateText] = useState(tryParse(() => parsePastDate(initialDate, today)).value ?? today);
-  const { value: date, error } = tryParse(() => parsePastDate(dateText, today));
-  const shiftDate = (dayCount: number): void => setDateText(date ? addDays(date, dayCount) : today);
+  const scrollView = useRef<ScrollView>(null);
+  const [selectedDate, setSelectedDate] = useState(
+    () => tryParse(() => parseCalendarDate(initialDate, summary)).value ?? today
+  );
+  const [browsedMonth, setBrowsedMonth] = useState<LocalDate | null>(null);
+  const date = getEarliest(selectedDate, today);
 
-  const footer = date && (
+  const selectDate = useCallback((next: LocalDate) => {
+    setSelectedDate(next);
+    setBrowsedMonth(null);
+  }, []);
+  const scrollToDate = useCallback(
+    (next: LocalDate) => {
+      selectDate(next);
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    },
+    [selectDate]
+  );
+
+  const footer = (
     <Button
       icon="plus"
       variant="tonal"
@@ -57,14 +49,18 @@ export function DayScreen({ initialDate }: { initialDate: string }): ReactNode {
     />
   );
   return (
-    <Screen title={t("day.title")} onBack={goBack} footer={footer}>
-      <Row spread>
-        <IconButton icon="chevronLeft" label={t("day.previous")} onPress={() => shiftDate(-1)} />
-        <TemporalInput mode="date" label={t("day.date")} value={dateText} onChange={setDateText} />
-        <IconButton icon="chevronRight" label={t("day.next")} disabled={date === today} onPress={() => shiftDate(1)} />
-      </Row>
-      <ErrorMessage message={error} />
-      {date && <DayDetails key={date} day={getDayRecord(history, summary, date)} />}
-    </Screen>
+    <ScreenFrame title={t("day.title")} onBack={goBack} footer={footer}>
+      <ScreenScroll ref={scrollView}>
+        <MonthCalendar
+          month={getStartOfMonth(getEarliest(browsedMonth ?? date, today))}
+          onChangeMonth={setBrowsedMonth}
+          selectedDate={date}
+          onSelectDate={selectDate}
+        />
+        <DayDetails key={date} day={getDayRecord(history, summary, date)} />
+        <FutureEntriesCard />
+        <EndedAttempts onSelect={scrollToDate} />
+      </ScreenScroll>
+    </ScreenFrame>
   );
 }

@@ -1,9 +1,10 @@
 import type { BadgeProps } from "@/components/ui";
-import { getDayTarget } from "@/domain/dayStatus";
 import { i18n } from "@/i18n";
+import { formatDate } from "@/i18n/format";
 import type { DayRecord, DayStatus } from "@/types/history";
+import type { LocalDate } from "@/types/model";
 
-export type StatusKey = DayStatus | "overTarget";
+export type StatusKey = DayStatus | "overTarget" | "unconfirmed";
 
 const STATUS_APPEARANCE: Record<StatusKey, Required<Omit<BadgeProps, "label">>> = {
   smokeFree: { icon: "check", tone: "primary" },
@@ -11,12 +12,15 @@ const STATUS_APPEARANCE: Record<StatusKey, Required<Omit<BadgeProps, "label">>> 
   shielded: { icon: "shieldCheck", tone: "info" },
   slip: { icon: "cigarette", tone: "warning" },
   overTarget: { icon: "trendingUp", tone: "warning" },
+  quitDay: { icon: "flag", tone: "primary" },
+  unconfirmed: { icon: "circleHelp", tone: "neutral" },
   logged: { icon: "notebookPen", tone: "neutral" },
   untracked: { icon: "minus", tone: "neutral" },
   pending: { icon: "clock", tone: "neutral" },
 };
 
-export function getStatusKey({ status, period }: DayRecord): StatusKey {
+export function getStatusKey({ status, period, isUnconfirmed }: DayRecord): StatusKey {
+  if (isUnconfirmed) return "unconfirmed";
   return status === "slip" && period?.mode === "reduce" ? "overTarget" : status;
 }
 
@@ -24,8 +28,14 @@ export function getStatusBadge(statusKey: StatusKey): Required<BadgeProps> {
   return { ...STATUS_APPEARANCE[statusKey], label: i18n.t(`day.status.${statusKey}`) };
 }
 
-export function describeDayCount(day: DayRecord): string {
-  const { count } = day;
-  const target = getDayTarget(day);
+export function describeDayCount({ count, target }: DayRecord): string {
   return target === null ? i18n.t("common.cigarettes", { count }) : i18n.t("day.countOfTarget", { count, target });
+}
+
+export function describeDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
+  if (firstDate === lastDate) return formatDate(firstDate, "short");
+  return i18n.t("day.dateRange", {
+    firstDate: formatDate(firstDate, "short"),
+    lastDate: formatDate(lastDate, "short"),
+  });
 }

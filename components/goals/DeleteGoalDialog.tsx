@@ -1,35 +1,46 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/ui";
-import { findReleaseRecipient } from "@/domain/goalPlan";
+import { getNow } from "@/domain/calendar";
+import { removeGoal } from "@/domain/goalEdits";
+import { computeGoalFunding } from "@/domain/goalFunding";
+import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
-import { useAppData } from "@/hooks/useAppState";
-import { formatMoney } from "@/i18n/format";
-import { deleteGoal } from "@/store/goalActions";
-import type { GoalProps } from "./GoalHeadline";
+import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { deleteGoal, undoGoalChange } from "@/store/goalActions";
+import { describeDeletionEffect } from "./changeLabels";
+import type { GoalProps } from "./goalProps";
 
 export function DeleteGoalDialog({
-  plan,
-  progress: { goal, funded },
+  funding,
+  progress,
   onDeleted,
   onCancel,
 }: GoalProps & { onDeleted(): void; onCancel(): void }): ReactNode {
   const { t } = useTranslation();
-  const summary = useAppData((data) => data.summary);
-  const remove = useAction(deleteGoal, { repeat: "once" });
-  const recipient = findReleaseRecipient(plan, summary, goal.id);
-  const destination = recipient ? "toGoal" : funded > 0 ? "toSavings" : "empty";
+  const { history, summary } = useAppData((data) => data);
+  const deletion = useAction(deleteGoal, { repeat: "once" });
+  const context = useAppContext();
+  const { id, name } = progress.goal;
+  const goals = funding.allocations.map(({ goal }) => goal);
+  const preview = computeGoalFunding(history, summary, removeGoal({ goals, summary, now: getNow() }, id));
+
+  const confirmDeletion = async (): Promise<void> => {
+    const change = (await deletion.run(id))?.value;
+    if (!change) return;
+    onDeleted();
+    showUndoToast(context, t("goals.changes.deleted", { name, effect: describeDeletionEffect(change, progress) }), () =>
+      undoGoalChange(context, change)
+    );
+  };
   return (
     <Dialog
       isDestructive
-      title={t("goals.deleteTitle", { name: goal.name })}
-      body={t(`goals.deleteBody.${destination}`, {
-        amount: formatMoney(funded, summary.currency),
-        name: recipient?.name ?? "",
-      })}
+      title={t("goals.deleteTitle", { name })}
+      body={describeDeletionEffect({ before: funding, after: preview }, progress)}
       confirmLabel={t("common.delete")}
-      action={remove}
-      onConfirm={async () => (await remove.run(goal.id)) && onDeleted()}
+      action={deletion}
+      onConfirm={confirmDeletion}
       onCancel={onCancel}
     />
   );

@@ -7,22 +7,20 @@ import { countDaysBetween } from "@/domain/calendar";
 import { buildFundingSeries, type FundingPoint } from "@/domain/goalChart";
 import { useAppData } from "@/hooks/useAppState";
 import { formatDate, formatMoney } from "@/i18n/format";
-import type { GoalProps } from "./GoalHeadline";
-import { describeFunding } from "./goalLabels";
+import { describeFundedAmount } from "./goalLabels";
+import type { GoalProps } from "./goalProps";
 
 /** The share of the width at each end that the first and last date labels can fill. */
 const LABEL_CLEARANCE = 0.35;
+const COMPACT_HEIGHT = 76;
 
 const styles = StyleSheet.create({ today: { position: "absolute", width: 60, marginLeft: -30 } });
 
-export function FundingChart({
-  plan,
-  progress,
-  showsDescription,
-}: GoalProps & { showsDescription?: boolean }): ReactNode {
+/** With `compact`, the chart is flatter and has no visible text. */
+export function FundingChart({ funding, progress, compact }: GoalProps & { compact?: boolean }): ReactNode {
   const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
-  const { actual, projected } = buildFundingSeries(summary, plan.projection, progress);
+  const { actual, projected } = buildFundingSeries(summary, funding.projection, progress);
   const firstDate = actual[0].date;
   const lastDate = (projected.at(-1) ?? actual[actual.length - 1]).date;
   const dayCount = countDaysBetween(firstDate, lastDate);
@@ -34,23 +32,27 @@ export function FundingChart({
   ];
   const todayPosition = countDaysBetween(firstDate, summary.today.date) / dayCount;
   const target = formatMoney(progress.target, summary.currency);
-  const sentences = [
+  const fundedText =
     progress.funded > 0
-      ? t("goals.chart.funded", { date: formatDate(firstDate), funding: describeFunding(plan, progress) })
-      : t("goals.chart.unfunded"),
-    progress.estimate && t(`goals.chart.projected.${plan.basis}`, { target, date: formatDate(lastDate) }),
-  ];
-  const description = sentences.filter(Boolean).join(" ");
+      ? t("goals.chart.funded", { date: formatDate(firstDate), funding: describeFundedAmount(funding, progress) })
+      : t("goals.chart.unfunded");
+  const projectedText =
+    progress.estimate && t(`goals.chart.projected.${funding.basis}`, { target, date: formatDate(lastDate) });
+  const chart = (
+    <TrendChart
+      hasTarget
+      height={compact ? COMPACT_HEIGHT : undefined}
+      label={projectedText ? `${fundedText} ${projectedText}` : fundedText}
+      past={actual.map(toChartPoint)}
+      future={projected.map(toChartPoint)}
+    />
+  );
+  if (compact) return chart;
   return (
     <Column gap="sm">
       <Column gap="none">
         <Text variant="caption">{target}</Text>
-        <TrendChart
-          hasTarget
-          label={description}
-          past={actual.map(toChartPoint)}
-          future={projected.map(toChartPoint)}
-        />
+        {chart}
         <Row spread>
           {[firstDate, lastDate].map((date) => (
             <Text key={date} variant="columnLabel" color="onSurfaceVariant">
@@ -69,7 +71,7 @@ export function FundingChart({
           )}
         </Row>
       </Column>
-      {showsDescription && <Text color="onSurfaceVariant">{description}</Text>}
+      {projectedText && <Text variant="detail">{projectedText}</Text>}
     </Column>
   );
 }

@@ -1,63 +1,44 @@
 import { useState, type ReactNode } from "react";
-import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { TextField } from "@/components/ui/form";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Limits } from "@/constants/limits";
-import { getNow } from "@/domain/calendar";
-import { planGoals, upsertGoal } from "@/domain/goalPlan";
+import { isAtGoalLimit } from "@/domain/goalEdits";
+import { findGoalProgress } from "@/domain/goalFunding";
 import { parseGoalName, parseGoalTarget, toMoneyInput } from "@/domain/inputs";
-import { tryParse } from "@/hooks/describeError";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
-import { useAppData } from "@/hooks/useAppState";
-import { formatMoney } from "@/i18n/format";
+import { useAppContext, useAppData } from "@/hooks/useAppState";
 import { saveGoal, type GoalInput } from "@/store/goalActions";
-import type { SavingsGoal } from "@/types/model";
-import { describeEstimate } from "./goalLabels";
+import { hideToast } from "@/store/overlayActions";
+import { EstimatePreview } from "./EstimatePreview";
+import { GoalIconPicker } from "./GoalIconPicker";
 
 /** `id` selects a goal to edit. `name` and `target` prefill a new one. */
 export type GoalFormParams = { id?: string; name?: string; target?: string };
 
-/** Shows the parsed amount and the estimate that saving the form would give. */
-function EstimatePreview({ goals, goalId = "" }: { goals: SavingsGoal[]; goalId?: string }): ReactNode {
-  const { t } = useTranslation();
-  const { history, summary } = useAppData((data) => data);
-  const targetText = useWatch<GoalInput, "target">({ name: "target" });
-  const target = tryParse(() => parseGoalTarget(targetText, summary.currency)).value;
-  const plan =
-    target === null
-      ? null
-      : planGoals(history, summary, upsertGoal(goals, summary, { id: goalId, name: "", target, createdAt: getNow() }));
-  const progress = plan?.goals.find(({ goal }) => goal.id === goalId);
-  if (!plan || !progress) return <Notice icon="calendarDays" tone="neutral" message={t("goals.form.awaitingTarget")} />;
-
-  const estimate = progress.status === "open" ? describeEstimate(plan, progress) : t("goals.form.alreadyFunded");
-  return (
-    <Notice
-      icon="calendarDays"
-      tone="primary"
-      message={`${formatMoney(progress.target, summary.currency)} · ${estimate}`}
-    />
-  );
-}
-
 export function GoalFormSheet({ params: { id, name = "", target = "" } }: { params: GoalFormParams }): ReactNode {
   const { t } = useTranslation();
-  // The goals from before the save, so that the preview does not count the new goal twice while the sheet closes.
-  const [{ goals, profile }] = useState(useAppData((data) => data));
-  const existing = goals.find((goal) => goal.id === id);
+  const context = useAppContext();
+  // The data from before the save, so that the preview does not count the new goal twice while the sheet closes.
+  const [{ goals, goalFunding, profile }] = useState(useAppData((data) => data));
+  const existing = findGoalProgress(goalFunding, id)?.goal;
   const save = useAction(saveGoal, { repeat: "once" });
   const form = useForm<GoalInput>({
     mode: "onChange",
     defaultValues: existing
-      ? { name: existing.name, target: toMoneyInput(existing.target, profile.currency) }
-      : { name: String(name), target: String(target) },
+      ? { name: existing.name, target: toMoneyInput(existing.target, profile.currency), icon: existing.icon }
+      : { name: String(name), target: String(target), icon: null },
   });
   const { isValid, isDirty } = form.formState;
-  const isAtLimit = !existing && goals.length >= Limits.maxGoalCount;
+  const isAtLimit = !existing && isAtGoalLimit(goals);
 
+  const submitForm = async (): Promise<void> => {
+    // The Undo of an earlier change would overwrite this edit.
+    if (await save.run(form.getValues(), existing?.id)) hideToast(context);
+  };
   return (
     <Sheet
       title={t(existing ? "goals.form.editTitle" : "goals.form.addTitle")}
@@ -66,14 +47,7 @@ export function GoalFormSheet({ params: { id, name = "", target = "" } }: { para
       hasUnsavedText={isDirty}
       isDone={save.status === "succeeded"}
       onClosed={goBack}
-      actions={
-        <Button
-          grow
-          label={t("common.save")}
-          disabled={!isValid || isAtLimit}
-          onPress={() => save.run(form.getValues(), existing?.id)}
-        />
-      }
+      actions={<Button grow label={t("common.save")} disabled={!isValid || isAtLimit} onPress={submitForm} />}
     >
       <FormProvider {...form}>
         <TextField<GoalInput> name="name" label={t("goals.form.name")} parse={parseGoalName} />
@@ -87,9 +61,10 @@ export function GoalFormSheet({ params: { id, name = "", target = "" } }: { para
               inputMode="decimal"
               parse={(text) => parseGoalTarget(text, profile.currency)}
             />
-            <EstimatePreview goals={goals} goalId={existing?.id} />
+            {!isAtLimit && <EstimatePreview goals={goals} goalId={existing?.id} />}
           </>
         )}
+        <GoalIconPicker />
       </FormProvider>
     </Sheet>
   );

@@ -2,43 +2,31 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, EmptyState, Icon, ListRow } from "@/components/ui";
-import { toMoneyInput } from "@/domain/inputs";
-import { getBaselineCost, toMinorUnits } from "@/domain/money";
+import { getGoalIcon } from "@/domain/goalIcons";
+import { listGoalSuggestions } from "@/domain/goalSuggestions";
+import { toMinorUnits } from "@/domain/money";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
-import { formatMoney } from "@/i18n/format";
-
-const SPANS = [
-  { span: "week", dayCount: 7, icon: "gift" },
-  { span: "month", dayCount: 30, icon: "sun" },
-  { span: "year", dayCount: 365, icon: "mountain" },
-] as const;
+import { formatWholeMoney } from "@/i18n/format";
 
 export function GoalSuggestions(): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
-  const dailyCost = useAppData((data) => getBaselineCost(data.summary.today.revision));
+  const suggestions = listGoalSuggestions(useAppData((data) => data.summary.today.price));
   return (
     <EmptyState icon="piggyBank" title={t("goals.invitation.title")} body={t("goals.invitation.body")}>
       <Column gap="none">
-        {SPANS.map(({ span, dayCount, icon }) => {
-          const name = t(`goals.suggestions.${span}.name`);
-          const amount = toMinorUnits(dailyCost * dayCount, currency);
+        {suggestions.map(({ kind, target, dayCount }) => {
+          const name = t(`goals.suggestions.names.${kind}`);
+          const amount = formatWholeMoney(toMinorUnits(target, currency), currency);
           return (
-            amount > 0 && (
-              <ListRow
-                key={span}
-                icon={icon}
-                title={name}
-                detail={t(`goals.suggestions.${span}.span`, { amount: formatMoney(amount, currency) })}
-                trailing={<Icon name="plus" color="primary" />}
-                onPress={() =>
-                  router.navigate({
-                    pathname: "/goal-form",
-                    params: { name, target: toMoneyInput(dailyCost * dayCount, currency) },
-                  })
-                }
-              />
-            )
+            <ListRow
+              key={kind}
+              icon={getGoalIcon({ name })}
+              title={name}
+              detail={t("goals.suggestions.detail", { amount, count: dayCount })}
+              trailing={<Icon name="plus" color="primary" />}
+              onPress={() => router.navigate({ pathname: "/goal-form", params: { name, target: String(target) } })}
+            />
           );
         })}
       </Column>

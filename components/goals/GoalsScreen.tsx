@@ -1,30 +1,43 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button, Column, ScreenFrame, ScreenList, Text } from "@/components/ui";
-import { Spacing } from "@/constants/layout";
-import type { GoalPlan, GoalProgress } from "@/domain/goalPlan";
+import type { GoalFunding, GoalProgress } from "@/domain/goalFunding";
+import { sumFunding } from "@/domain/goals";
 import { useAppData } from "@/hooks/useAppState";
-import { CompletedGoalRow } from "./CompletedGoalRow";
+import { formatMoney } from "@/i18n/format";
+import { ActiveGoalRow, PurchasedGoalRow, ReachedGoalRow, WaitingGoalRow } from "./GoalRows";
+import { useStyles } from "./GoalRows.styles";
 import { GoalSuggestions } from "./GoalSuggestions";
-import { OpenGoalRow } from "./OpenGoalRow";
-import { SavingsCard } from "./SavingsCard";
+import { SavingsHero } from "./SavingsHero";
+import { useScrollToAddedGoal } from "./useScrollToAddedGoal";
 
-const styles = StyleSheet.create({ item: { paddingTop: Spacing.md } });
+const ROWS_BY_SECTION = {
+  reached: ReachedGoalRow,
+  active: ActiveGoalRow,
+  waiting: WaitingGoalRow,
+  purchased: PurchasedGoalRow,
+};
 
-function getSection(plan: GoalPlan, progress: GoalProgress): "active" | "first" | "waiting" | "reached" | "purchased" {
-  if (progress === plan.activeGoal) return plan.basis === "ifQuitting" ? "first" : "active";
-  return progress.status === "open" ? "waiting" : progress.status;
+function getSection({ activeGoal }: GoalFunding, progress: GoalProgress): keyof typeof ROWS_BY_SECTION {
+  if (progress.status !== "open") return progress.status;
+  return progress === activeGoal ? "active" : "waiting";
+}
+
+/** Returns the unpurchased goals in funding order, then the purchased ones with the latest purchase first. */
+function sortForDisplay(goals: GoalProgress[]): GoalProgress[] {
+  const getPurchaseMs = ({ goal }: GoalProgress): number =>
+    goal.purchasedAt ? Date.parse(goal.purchasedAt) : Number.MAX_SAFE_INTEGER;
+  return [...goals].sort((first, second) => getPurchaseMs(second) - getPurchaseMs(first));
 }
 
 export function GoalsScreen(): ReactNode {
   const { t } = useTranslation();
-  const plan = useAppData((data) => data.goalPlan);
-  const filterGoals = (status: GoalProgress["status"]): GoalProgress[] =>
-    plan.goals.filter((goal) => goal.status === status);
-  const openGoals = filterGoals("open");
-  const goals = [...openGoals, ...filterGoals("reached").reverse(), ...filterGoals("purchased").reverse()];
+  const styles = useStyles();
+  const funding = useAppData((data) => data.goalFunding);
+  const rows = useMemo(() => sortForDisplay(funding.goals), [funding]);
+  const scrollProps = useScrollToAddedGoal(rows);
+  const deletedAmount = sumFunding(funding.allocations) - sumFunding(funding.goals);
 
   return (
     <ScreenFrame
@@ -33,29 +46,35 @@ export function GoalsScreen(): ReactNode {
       headerAction={<Button icon="plus" label={t("goals.add")} onPress={() => router.navigate("/goal-form")} />}
     >
       <ScreenList
-        data={goals}
+        {...scrollProps}
+        data={rows}
         keyExtractor={({ goal }) => goal.id}
-        initialNumToRender={3}
-        ListHeaderComponent={SavingsCard}
+        initialNumToRender={4}
+        ListHeaderComponent={SavingsHero}
         ListEmptyComponent={
           <Column style={styles.item}>
             <GoalSuggestions />
           </Column>
         }
+        ListFooterComponent={
+          deletedAmount > 0 ? (
+            <Text variant="caption" centered style={styles.item}>
+              {t("goals.deletedPurchases", { amount: formatMoney(deletedAmount, funding.projection.currency) })}
+            </Text>
+          ) : null
+        }
         renderItem={({ item, index }) => {
-          const section = getSection(plan, item);
+          const section = getSection(funding, item);
+          const GoalRow = ROWS_BY_SECTION[section];
+          const isFirstInSection = index === 0 || getSection(funding, rows[index - 1]) !== section;
           return (
             <Column gap="sm" style={styles.item}>
-              {(index === 0 || getSection(plan, goals[index - 1]) !== section) && (
-                <Text variant="label" headingLevel={2}>
+              {isFirstInSection && (section === "waiting" || section === "purchased") && (
+                <Text variant="label" headingLevel={2} style={styles.sectionHeading}>
                   {t(`goals.sections.${section}`)}
                 </Text>
               )}
-              {item.status === "open" ? (
-                <OpenGoalRow plan={plan} progress={item} index={index} openCount={openGoals.length} />
-              ) : (
-                <CompletedGoalRow progress={item} />
-              )}
+              <GoalRow funding={funding} progress={item} />
             </Column>
           );
         }}

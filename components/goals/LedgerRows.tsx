@@ -24,8 +24,8 @@ export const LedgerMonthRow = memo(function LedgerMonthRow({ month }: { month: L
 });
 
 export const LedgerEntryRow = memo(function LedgerEntryRow({ entry }: { entry: LedgerEntry }): ReactNode {
-  const { summary, goalPlan } = useAppData((data) => data);
-  const { icon, title, detail, hasAmount } = describeEntry(entry, goalPlan.goals, summary);
+  const { summary, goalFunding } = useAppData((data) => data);
+  const { icon, title, details, hasAmount } = describeEntry(entry, goalFunding.allocations, summary);
   const date = formatDate(entry.day.date, "short");
   return (
     <Row accessible gap="md" testID="ledger-row" style={useStyles().entry}>
@@ -34,12 +34,15 @@ export const LedgerEntryRow = memo(function LedgerEntryRow({ entry }: { entry: L
         <Row spread wrap gap="xs">
           <Text variant="strong">{title}</Text>
           {hasAmount && (
-            <Text variant="strong" color={entry.amount < 0 ? "warning" : "primary"}>
+            <Text
+              variant="strong"
+              color={entry.amount < 0 ? "warning" : entry.day.isUnconfirmed ? "onSurfaceVariant" : "primary"}
+            >
               {formatMoneyChange(entry.amount, summary.currency)}
             </Text>
           )}
         </Row>
-        <Text variant="caption">{detail ? `${date} · ${detail}` : date}</Text>
+        <Text variant="caption">{[date, ...details].join(" · ")}</Text>
       </Column>
     </Row>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, EmptyState, ScreenFrame, ScreenList, Text } from "@/components/ui";
+import { EmptyState, HeroCard, ScreenFrame, ScreenList, Text } from "@/components/ui";
 import { buildLedger, type LedgerEntry, type LedgerMonth } from "@/domain/ledger";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
@@ -8,6 +8,8 @@ import { formatMoney } from "@/i18n/format";
 import { LedgerEntryRow, LedgerMonthRow } from "./LedgerRows";
 
 const INITIAL_MONTH_COUNT = 3;
+/** Enough to fill a phone's screen in the first render. */
+const INITIAL_ROW_COUNT = 12;
 
 type LedgerItem = LedgerMonth | LedgerEntry;
 
@@ -28,10 +30,19 @@ export function LedgerScreen(): ReactNode {
     items.length === 0 ? (
       <EmptyState icon="coins" title={t("ledger.emptyTitle")} body={t("ledger.emptyBody")} />
     ) : (
-      <Card gap="none">
-        <Text variant="label">{t("ledger.total")}</Text>
-        <Text variant="figure">{formatMoney(summary.saved, summary.currency)}</Text>
-      </Card>
+      <HeroCard gap="none">
+        <Text variant="label" color="onHero">
+          {t("ledger.total")}
+        </Text>
+        <Text variant="display" color="onHero">
+          {formatMoney(summary.saved, summary.currency)}
+        </Text>
+        {summary.unconfirmedSaved > 0 && (
+          <Text variant="detail" color="onHeroVariant">
+            {t("goals.unconfirmed", { amount: formatMoney(summary.unconfirmedSaved, summary.currency) })}
+          </Text>
+        )}
+      </HeroCard>
     );
   return (
     <ScreenFrame title={t("ledger.title")} onBack={goBack}>
@@ -41,6 +52,7 @@ export function LedgerScreen(): ReactNode {
         ListHeaderComponent={header}
         onEndReached={loadEarlierMonths}
         onEndReachedThreshold={2}
+        initialNumToRender={INITIAL_ROW_COUNT}
         renderItem={({ item }) => ("month" in item ? <LedgerMonthRow month={item} /> : <LedgerEntryRow entry={item} />)}
       />
     </ScreenFrame>

@@ -1,21 +1,36 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage } from "@/components/ui";
+import type { GoalProgress } from "@/domain/goalFunding";
+import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
-import { setGoalPurchased } from "@/store/goalActions";
-import type { SavingsGoal } from "@/types/model";
+import { useAppContext, useCurrency } from "@/hooks/useAppState";
+import { formatMoney } from "@/i18n/format";
+import { setGoalPurchased, undoGoalChange } from "@/store/goalActions";
 
-/** Marks a reached goal as bought, or takes that back. */
-export function PurchaseButton({ goal }: { goal: SavingsGoal }): ReactNode {
+/** Marks a reached goal as purchased, or a purchased goal as not purchased. */
+export function PurchaseButton({ progress: { goal, status, target } }: { progress: GoalProgress }): ReactNode {
   const { t } = useTranslation();
+  const currency = useCurrency();
   const purchase = useAction(setGoalPurchased);
-  const isPurchased = goal.purchasedAt !== null;
+  const context = useAppContext();
+  const isPurchased = status === "purchased";
+
+  const togglePurchase = async (): Promise<void> => {
+    const change = (await purchase.run(goal.id, !isPurchased))?.value;
+    const values = { name: goal.name, amount: formatMoney(target, currency) };
+    if (change)
+      showUndoToast(context, t(`goals.changes.${isPurchased ? "purchaseWithdrawn" : "purchased"}`, values), () =>
+        undoGoalChange(context, change)
+      );
+  };
   return (
     <>
       <Button
-        variant={isPurchased ? "secondary" : "tonal"}
+        variant={isPurchased ? "secondary" : "primary"}
+        icon={isPurchased ? undefined : "shoppingBag"}
         label={t(isPurchased ? "goals.notBought" : "goals.bought")}
-        onPress={() => purchase.run(goal.id, !isPurchased)}
+        onPress={togglePurchase}
       />
       <ErrorMessage message={purchase.error} />
     </>

@@ -1,36 +1,86 @@
-import type { GoalPlan, GoalProgress } from "@/domain/goalPlan";
+import { combineDateAndTime, toLocalDate, toTimeOfDay } from "@/domain/calendar";
+import type { GoalFunding, GoalProgress } from "@/domain/goalFunding";
+import { getSlipSetback } from "@/domain/goalSetback";
 import { hasPositiveRate } from "@/domain/projection";
 import { i18n } from "@/i18n";
-import { formatDate, formatMoney } from "@/i18n/format";
+import { formatDate, formatMoney, formatMoneyChange, formatTime } from "@/i18n/format";
+import type { AppData } from "@/store/appContext";
+import type { Summary } from "@/types/history";
+import type { Instant, MinorUnits } from "@/types/model";
+
+const QUARTER_PERCENTS = [75, 50, 25] as const;
+
+/** Returns the time at which a goal fills, or null unless that is later today. */
+function formatFillTime({ projection }: GoalFunding, { estimate }: GoalProgress): string | null {
+  if (estimate?.date !== projection.segments[0].startDate) return null;
+  return formatTime(combineDateAndTime(estimate.date, estimate.creditTime));
+}
 
 /** Says how many days an open goal still needs, or why it has no date. */
-export function describeDaysLeft(plan: GoalPlan, { estimate }: GoalProgress): string {
-  if (estimate) return i18n.t(`goals.daysLeft.${plan.basis}`, { count: estimate.savingDayCount });
-  return i18n.t(`goals.noEstimate.${hasPositiveRate(plan.projection) ? "tooFar" : "noRate"}`);
+export function describeDaysLeft(funding: GoalFunding, progress: GoalProgress): string {
+  const time = formatFillTime(funding, progress);
+  if (time) return i18n.t("goals.fillsToday", { time });
+  if (progress.estimate) return i18n.t(`goals.daysLeft.${funding.basis}`, { count: progress.estimate.savingDayCount });
+  return i18n.t(`goals.noEstimate.${hasPositiveRate(funding.projection) ? "tooFar" : "noRate"}`);
 }
 
-/** Returns null without an estimate, and for a contemplator, whose estimate is hypothetical. */
-export function formatEstimatedDate(plan: GoalPlan, { estimate }: GoalProgress): string | null {
-  return estimate && plan.basis !== "ifQuitting" ? formatDate(estimate.date) : null;
+/** Returns null without an estimate, for one that is today, and for a contemplator, whose estimate is hypothetical. */
+export function formatEstimatedDate(funding: GoalFunding, progress: GoalProgress): string | null {
+  if (!progress.estimate || funding.basis === "ifQuitting" || formatFillTime(funding, progress)) return null;
+  return formatDate(progress.estimate.date);
 }
 
-export function describeEstimate(plan: GoalPlan, progress: GoalProgress): string {
-  const [daysLeft, date] = [describeDaysLeft(plan, progress), formatEstimatedDate(plan, progress)];
+export function describeEstimate(funding: GoalFunding, progress: GoalProgress): string {
+  const [daysLeft, date] = [describeDaysLeft(funding, progress), formatEstimatedDate(funding, progress)];
   return date ? i18n.t("goals.estimate", { daysLeft, date }) : daysLeft;
 }
 
-export function describeFunding(plan: GoalPlan, { funded, target }: GoalProgress): string {
-  const { currency } = plan.projection;
+export function describeFundedAmount({ projection }: GoalFunding, { funded, target }: GoalProgress): string {
   return i18n.t("goals.amountOfTarget", {
-    funded: formatMoney(funded, currency),
-    target: formatMoney(target, currency),
+    funded: formatMoney(funded, projection.currency),
+    target: formatMoney(target, projection.currency),
   });
 }
 
-/** Names the active goal and how near it is, or returns null when there is none. */
-export function describeGoalDistance(plan: GoalPlan): string | null {
-  const { activeGoal } = plan;
-  if (!activeGoal) return null;
-  const distance = activeGoal.estimate ? describeDaysLeft(plan, activeGoal) : describeFunding(plan, activeGoal);
-  return i18n.t("goals.distance", { distance, name: activeGoal.goal.name });
+/** Names an open goal and says how near it is. */
+export function describeGoalDistance(funding: GoalFunding, progress: GoalProgress): string {
+  const { name } = progress.goal;
+  const time = formatFillTime(funding, progress);
+  if (time) return i18n.t("goals.nameFillsToday", { name, time });
+  const distance = (progress.estimate ? describeDaysLeft : describeFundedAmount)(funding, progress);
+  return i18n.t("goals.distance", { distance, name });
+}
+
+/** Acknowledges the last quarter that `percent` has completed, or returns null below the first. */
+export function describeQuarter(percent: number): string | null {
+  const quarterPercent = QUARTER_PERCENTS.find((candidate) => percent >= candidate);
+  if (!quarterPercent) return null;
+  return i18n.t(`goals.quarters.percent${quarterPercent}.${percent === quarterPercent ? "at" : "past"}`);
+}
+
+/** Says how far a recent slip moved the active goal, or returns null without such a slip. */
+export function describeSetback({ history, summary, goalFunding: { activeGoal } }: AppData): string | null {
+  const setback = activeGoal && getSlipSetback(history, summary, activeGoal);
+  if (!setback) return null;
+  const { amount, delayDayCount } = setback;
+  const { funded } = activeGoal;
+  const { currency } = summary;
+  if (delayDayCount === 0) {
+    return amount > 0
+      ? i18n.t("goals.setback.amount", { amount: formatMoney(amount, currency) })
+      : i18n.t("goals.setback.none");
+  }
+  const delay = i18n.t("goals.setback.delay", { count: delayDayCount });
+  return funded > 0
+    ? `${delay} ${i18n.t("goals.setback.remainder", { amount: formatMoney(funded, currency) })}`
+    : delay;
+}
+
+/** Says that `amount` joins Saved at `creditAt`, which is today or tomorrow. */
+export function describeCredit(amount: MinorUnits, creditAt: Instant, { today, currency }: Summary): string {
+  const day = toLocalDate(creditAt) === today.date ? "today" : "tomorrow";
+  return i18n.t(`goals.nextCredit.${toTimeOfDay(creditAt) === "00:00" ? "midnight" : day}`, {
+    amount: formatMoneyChange(amount, currency),
+    time: formatTime(creditAt),
+  });
 }

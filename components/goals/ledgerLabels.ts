@@ -1,77 +1,95 @@
 import { describeHabit } from "@/components/profile/describeHabit";
 import type { IconName } from "@/components/ui";
+import { addDays } from "@/domain/calendar";
 import type { GoalAllocation } from "@/domain/goals";
-import { findFundedGoals, type LedgerEntry } from "@/domain/ledger";
+import { getEntryDestination, type LedgerEntry } from "@/domain/ledger";
+import { getBaselineCost, toMinorUnits } from "@/domain/money";
+import { getCreditInstant } from "@/domain/savings";
 import { i18n } from "@/i18n";
-import { formatMoneyChange } from "@/i18n/format";
+import { formatMoney } from "@/i18n/format";
 import type { DayRecord, Summary } from "@/types/history";
+import { describeCredit } from "./goalLabels";
 
 const MAX_NAMED_GOAL_COUNT = 2;
 
 interface EntryLabels {
   icon: IconName;
   title: string;
-  detail: string | null;
-  /** False for a row that only marks a change. */
+  details: string[];
+  /** False for a row that has added nothing and states no result. */
   hasAmount: boolean;
 }
 
-function describeDay({ count, hasSmoked, status }: DayRecord): string {
-  if (count === 0) return i18n.t(status === "smokeFree" ? "day.status.smokeFree" : "ledger.noCigarettes");
-  const cigarettes = i18n.t("common.cigarettes", { count });
-  return hasSmoked ? cigarettes : i18n.t("ledger.beforeQuitTime", { cigarettes });
+function describeDay({ count, status, isUnconfirmed, isExcluded }: DayRecord): Pick<EntryLabels, "icon" | "title"> {
+  if (isExcluded) return { icon: "minus", title: i18n.t("ledger.untracked") };
+  if (isUnconfirmed) return { icon: "circleHelp", title: i18n.t("ledger.unconfirmed") };
+  if (status === "quitDay") return { icon: "sunrise", title: i18n.t("ledger.quitDay") };
+  if (count === 0) return { icon: "check", title: i18n.t("day.status.smokeFree") };
+  return { icon: "cigarette", title: i18n.t("common.cigarettes", { count }) };
 }
 
-function describeDestination(entry: LedgerEntry, allocations: GoalAllocation[]): string | null {
-  if (entry.savedAfter === entry.savedBefore) return null;
-  const goalNames = findFundedGoals(entry, allocations).map(({ goal }) => goal.name);
-  if (goalNames.length === 0) return i18n.t("ledger.unassigned");
+function describeDestination(entry: LedgerEntry, allocations: GoalAllocation[], currency: string): string[] {
+  if (entry.savedAfter === entry.savedBefore) return [];
+  const isGain = entry.savedAfter > entry.savedBefore;
+  const { goals, shortfallChange } = getEntryDestination(entry, allocations);
   const names =
-    goalNames.length > MAX_NAMED_GOAL_COUNT
-      ? i18n.t("ledger.manyGoals", { count: goalNames.length })
-      : goalNames.join(", ");
-  return i18n.t(entry.savedAfter > entry.savedBefore ? "ledger.toGoals" : "ledger.fromGoals", { names });
+    goals.length > MAX_NAMED_GOAL_COUNT
+      ? i18n.t("ledger.manyGoals", { count: goals.length })
+      : goals.map(({ goal }) => (goal.deletedAt ? i18n.t("ledger.deletedGoal") : goal.name)).join(", ");
+  const parts: string[] = [];
+  if (shortfallChange !== 0) {
+    const amount = formatMoney(Math.abs(shortfallChange), currency);
+    parts.push(i18n.t(isGain ? "ledger.shortfallFell" : "ledger.shortfallRose", { amount }));
+  }
+  if (goals.length > 0) parts.push(i18n.t(isGain ? "ledger.toGoals" : "ledger.fromGoals", { names }));
+  if (parts.length === 0) return [i18n.t("ledger.unassigned")];
+  return isGain ? parts : parts.reverse();
 }
 
-function describeMarker(icon: IconName, title: string, { revision }: DayRecord, currency: string): EntryLabels {
-  return { icon, title, detail: describeHabit(revision, currency), hasAmount: false };
+function describePendingCredit({ date, period, price }: DayRecord, summary: Summary): string {
+  const creditAt = getCreditInstant(period, addDays(date, 1));
+  const isNext = creditAt === summary.nextCreditAt;
+  return describeCredit(
+    isNext ? summary.pending : toMinorUnits(getBaselineCost(price), summary.currency),
+    creditAt,
+    summary
+  );
 }
 
-export function describeEntry(
-  entry: LedgerEntry,
-  allocations: GoalAllocation[],
-  { currency, pending }: Summary
-): EntryLabels {
-  const { day } = entry;
+function describeDayEntry(entry: LedgerEntry, allocations: GoalAllocation[], summary: Summary): EntryLabels {
+  const { day, kind, amount } = entry;
+  const cigarettes = i18n.t("common.cigarettes", { count: day.count });
+  const details = describeDestination(entry, allocations, summary.currency);
+  if (day.status === "quitDay") details.unshift(i18n.t("ledger.beforeQuitTime", { cigarettes }));
+  if (day.isExcluded) details.push(i18n.t("ledger.untrackedDetail"));
+  if (day.isCreditPending) details.push(describePendingCredit(day, summary));
+
+  const hasAmount = amount !== 0 || !(day.isCreditPending || day.isExcluded);
+  if (kind === "today" && day.status !== "quitDay") {
+    return { icon: "clock", title: i18n.t("ledger.todaySoFar", { cigarettes }), details, hasAmount };
+  }
+  return { ...describeDay(day), details, hasAmount };
+}
+
+export function describeEntry(entry: LedgerEntry, allocations: GoalAllocation[], summary: Summary): EntryLabels {
+  const { price, period } = entry.day;
+  const describeChange = (icon: IconName, title: string): EntryLabels => ({
+    icon,
+    title,
+    details: [describeHabit(price, summary.currency)],
+    hasAmount: false,
+  });
   switch (entry.kind) {
     case "day":
-      return {
-        icon: day.count > 0 ? "cigarette" : "check",
-        title: describeDay(day),
-        detail: describeDestination(entry, allocations),
-        hasAmount: true,
-      };
-    case "today": {
-      const title = i18n.t("ledger.todaySoFar", { cigarettes: i18n.t("common.cigarettes", { count: day.count }) });
-      return {
-        icon: "clock",
-        title,
-        detail: i18n.t("home.pending", { amount: formatMoneyChange(pending, currency) }),
-        hasAmount: entry.amount !== 0,
-      };
-    }
+    case "today":
+      return describeDayEntry(entry, allocations, summary);
     case "floor":
-      return { icon: "shield", title: i18n.t("ledger.floor"), detail: null, hasAmount: true };
+      return { icon: "shield", title: i18n.t("ledger.floor"), details: [], hasAmount: true };
     case "periodStart":
-      return describeMarker(
-        "flag",
-        i18n.t(`ledger.periodStart.${day.period?.mode === "quit" ? "quit" : "reduce"}`),
-        day,
-        currency
-      );
+      return describeChange("flag", i18n.t(`ledger.periodStart.${period?.mode === "quit" ? "quit" : "reduce"}`));
     case "newAttempt":
-      return describeMarker("flag", i18n.t("ledger.newAttempt"), day, currency);
-    case "revision":
-      return describeMarker("tag", i18n.t("ledger.revision"), day, currency);
+      return describeChange("flag", i18n.t("ledger.newAttempt"));
+    case "priceChange":
+      return describeChange("tag", i18n.t("ledger.priceChange"));
   }
 }

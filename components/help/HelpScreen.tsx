@@ -9,14 +9,14 @@ export function HelpScreen(): ReactNode {
   return (
     <Screen title={t("help.title")} onBack={goBack}>
       <Card gap="xs">
-        <Text variant="title" headingLevel={2}>
+        <Text variant="subheading" headingLevel={2}>
           {t("help.quitlines")}
         </Text>
         <QuitlineList />
       </Card>
       {Object.values(t("help.topics", { returnObjects: true })).map(({ title, body }) => (
         <Card key={title} gap="xs">
-          <Text variant="title" headingLevel={2}>
+          <Text variant="subheading" headingLevel={2}>
             {title}
           </Text>
           <Text color="onSurfaceVariant">{body}</Text>

@@ -1,28 +1,31 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FutureEntriesCard } from "@/components/day/FutureEntriesCard";
+import { ActiveGoalCard } from "@/components/goals/ActiveGoalCard";
 import { Icon, Row, Screen, Text, Touchable } from "@/components/ui";
-import { useToday } from "@/hooks/useAppState";
+import { useAppData, useToday } from "@/hooks/useAppState";
 import { formatDate } from "@/i18n/format";
-import { AbsenceCard } from "./AbsenceCard";
-import { ActiveGoalCard } from "./ActiveGoalCard";
 import { DayPills } from "./DayPills";
-import { FigureCards } from "./FigureCards";
+import { HomeHero } from "./hero/HomeHero";
 import { NextMilestoneCard } from "./NextMilestoneCard";
-import { QuitCountdownCard } from "./QuitCountdownCard";
+import { PatternCard } from "./PatternCard";
+import { CurrentPrompt } from "./prompts/CurrentPrompt";
 import { QuitInvitationCard } from "./QuitInvitationCard";
-import { RecentSlips } from "./RecentSlips";
-import { StreakCard } from "./StreakCard";
+import { SavingsCard } from "./SavingsCard";
+import { SetupCard } from "./SetupCard";
 
 function CalendarButton(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const date = formatDate(today, "full");
   return (
-    <Touchable aria-label={t("home.openCalendar", { date })} onPress={() => router.navigate(`/day/${today}`)}>
+    <Touchable testID="calendar-open" onPress={() => router.navigate(`/day/${today}`)}>
       <Row>
-        <Text variant="caption">{date}</Text>
-        <Icon name="calendarDays" color="primary" />
+        <Text variant="caption">{formatDate(today, "full")}</Text>
+        <View role="img" aria-label={t("home.openCalendar")}>
+          <Icon name="calendarDays" color="primary" />
+        </View>
       </Row>
     </Touchable>
   );
@@ -30,14 +33,15 @@ function CalendarButton(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const isContemplating = useAppData((data) => data.summary.mode === "contemplate");
   return (
     <Screen placement="tab" title={t("home.title")} headerAction={<CalendarButton />}>
       <DayPills />
-      <AbsenceCard />
-      <QuitCountdownCard />
-      <StreakCard />
-      <RecentSlips />
-      <FigureCards />
+      <HomeHero />
+      <CurrentPrompt />
+      {isContemplating ? <PatternCard /> : <SavingsCard />}
+      <FutureEntriesCard />
+      <SetupCard hasPriority={false} />
       <QuitInvitationCard />
       <ActiveGoalCard />
       <NextMilestoneCard />

@@ -2,21 +2,28 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "@/components/ui";
-import { useMilestones } from "@/hooks/useMilestones";
-import { formatDuration } from "@/i18n/format";
+import { useHeroLayout } from "./hero/useHeroLayout";
+import { useNextMilestone } from "./useNextMilestone";
 
+/** The next milestone, for the hero layouts that do not show it. */
 export function NextMilestoneCard(): ReactNode {
   const { t } = useTranslation();
-  const next = useMilestones().find(({ status }) => status === "locked");
-  const detail = next?.remainingMs
-    ? t("home.nextMilestone", { duration: formatDuration(next.remainingMs) })
-    : t("home.firstMilestone");
+  const layout = useHeroLayout();
+  const next = useNextMilestone();
+  if (!next || layout === "clock" || layout === "streak") return null;
+
+  const { milestone, remainingTime } = next;
   return (
     <Card list>
       <ListRow
         icon="heartPulse"
-        title={next?.milestone.title ?? t("home.allMilestones")}
-        detail={next ? detail : t("home.allMilestonesBody")}
+        title={milestone.title}
+        detail={
+          layout === "slip"
+            ? t("home.milestone.next", { duration: remainingTime })
+            : t("home.milestone.first", { offset: milestone.offsetLabel })
+        }
+        testID="next-milestone"
         onPress={() => router.navigate("/recovery")}
       />
     </Card>

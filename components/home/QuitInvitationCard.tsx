@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, PromptCard } from "@/components/ui";
+import { Card, ListRow } from "@/components/ui";
 import { getLatestPeriod } from "@/domain/periods";
 import { useAppData } from "@/hooks/useAppState";
 
@@ -9,12 +9,13 @@ export function QuitInvitationCard(): ReactNode {
   const { t } = useTranslation();
   if (useAppData((data) => getLatestPeriod(data.history.periods).mode) !== "contemplate") return null;
   return (
-    <PromptCard icon="flag" title={t("home.contemplate.title")} body={t("home.contemplate.body")}>
-      <Button
-        variant="tonal"
-        label={t("home.contemplate.action")}
+    <Card list>
+      <ListRow
+        icon="flag"
+        title={t("home.invitation.title")}
+        detail={t("home.invitation.detail")}
         onPress={() => router.navigate("/profile/mode?mode=quit")}
       />
-    </PromptCard>
+    </Card>
   );
 }

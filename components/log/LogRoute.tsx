@@ -1,24 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui/sheet/Sheet";
-import { getNow, isLocalDate, toTimeOfDay } from "@/domain/calendar";
+import { getParam, type LogParams } from "@/domain/logLink";
 import { goBack } from "@/hooks/navigation";
-import { useToday } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
-import { loadLog } from "@/store/queries";
-import { TRIGGERS } from "@/types/model";
+import { loadEditedLog } from "@/store/dayQueries";
 import { LogSheet } from "./LogSheet";
 import { WidgetLinkGate } from "./WidgetLinkGate";
 
-/** Link parameters. Any app can send them, so each is checked before use. */
-export type LogParams = { id?: string; date?: string; trigger?: string; token?: string };
-
-function EditLogSheet({ logId }: { logId: string }): ReactNode {
+function EditLogSheet({ logId, params }: { logId: string; params: LogParams }): ReactNode {
   const { t } = useTranslation();
-  const { status, value: log } = useQuery(loadLog, { argument: logId });
+  const { status, value: edited } = useQuery(loadEditedLog, { argument: logId });
   if (status === "loading") return null;
-  if (log)
-    return <LogSheet existing={log} defaultValues={{ dateTime: null, trigger: log.trigger, note: log.note ?? "" }} />;
+  if (edited) return <LogSheet params={params} edited={edited} />;
   return (
     <Sheet
       title={t("log.editTitle")}
@@ -28,15 +22,12 @@ function EditLogSheet({ logId }: { logId: string }): ReactNode {
   );
 }
 
-export function LogRoute({ params: { id, date, trigger, token } }: { params: LogParams }): ReactNode {
-  const today = useToday();
-  if (id) return <EditLogSheet key={id} logId={String(id)} />;
-
-  const isEarlierDate = typeof date === "string" && isLocalDate(date) && date < today;
-  const dateTime = isEarlierDate ? { date, time: toTimeOfDay(getNow()) } : null;
+export function LogRoute({ params }: { params: LogParams }): ReactNode {
+  const logId = getParam(params, "id");
+  if (logId) return <EditLogSheet key={logId} logId={logId} params={params} />;
   return (
-    <WidgetLinkGate command="log" token={token}>
-      <LogSheet defaultValues={{ dateTime, trigger: TRIGGERS.find((value) => value === trigger) ?? null, note: "" }} />
+    <WidgetLinkGate command="log" token={getParam(params, "token")}>
+      <LogSheet params={params} />
     </WidgetLinkGate>
   );
 }

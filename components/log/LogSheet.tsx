@@ -1,31 +1,61 @@
 import { useState, type ReactNode } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, Dialog } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { getNow } from "@/domain/calendar";
+import { getInitialLogValues, getParam, type LogFormValues, type LogParams } from "@/domain/logLink";
+import type { EditedLog } from "@/domain/logPreview";
+import { parseLog } from "@/domain/logs";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
-import { formatDate, formatTime } from "@/i18n/format";
-import { deleteLog, saveLog, type LogInput } from "@/store/logActions";
+import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { deleteLog, saveLog } from "@/store/logActions";
 import type { CigaretteLog } from "@/types/model";
 import { LogFields } from "./LogFields";
+import { describeLog } from "./logLabels";
+import { showRemovedLogToast } from "./showRemovedLogToast";
+import { useLiveParseError } from "./useLiveParseError";
 
-export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput; existing?: CigaretteLog }): ReactNode {
+interface SaveButtonProps {
+  control: Control<LogFormValues>;
+  existing?: CigaretteLog;
+  onSave(values: LogFormValues): void;
+}
+
+function SaveButton({ control, existing, onSave }: SaveButtonProps): ReactNode {
   const { t } = useTranslation();
-  const form = useForm<LogInput>({ mode: "onChange", defaultValues });
+  const values = useWatch({ control }) as LogFormValues;
+  const prices = useAppData((data) => data.history.prices);
+  const error = useLiveParseError((now) => parseLog(values, prices, now, existing));
+  return (
+    <Button grow label={t("common.save")} testID="log-save" disabled={error !== null} onPress={() => onSave(values)} />
+  );
+}
+
+export function LogSheet({ params, edited }: { params: LogParams; edited?: EditedLog }): ReactNode {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const existing = edited?.log;
+  const cravingId = getParam(params, "craving");
+  const [defaultValues] = useState(() => getInitialLogValues(params, getNow(), existing));
+  const form = useForm<LogFormValues>({ mode: "onChange", defaultValues });
   const save = useAction(saveLog, { repeat: "once", tracksPending: false });
   const remove = useAction(deleteLog, { repeat: "once" });
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { isValid, dirtyFields } = form.formState;
 
+  const removeLog = async (logId: string): Promise<void> => {
+    const result = await remove.run(logId);
+    if (result) showRemovedLogToast(context, result.value);
+  };
   const deleteDialog = existing && isConfirmingDelete && remove.status !== "succeeded" && (
     <Dialog
       isDestructive
-      title={t("log.deleteTitle")}
-      body={t("log.deleteBody", { date: formatDate(existing.localDate), time: formatTime(existing.at) })}
+      title={t("log.deleteTitle", { count: existing.quantity })}
+      body={t("log.deleteBody", { entry: describeLog(existing) })}
       confirmLabel={t("common.delete")}
       action={remove}
-      onConfirm={() => remove.run(existing.id)}
+      onConfirm={() => removeLog(existing.id)}
       onCancel={() => setIsConfirmingDelete(false)}
     />
   );
@@ -33,30 +63,28 @@ export function LogSheet({ defaultValues, existing }: { defaultValues: LogInput;
   return (
     <Sheet
       title={t(existing ? "log.editTitle" : "log.title")}
-      subtitle={t("log.subtitle")}
+      subtitle={existing ? undefined : t("log.subtitle")}
       error={save.error}
-      hasUnsavedText={dirtyFields.note}
+      hasUnsavedText={form.formState.dirtyFields.note}
       isDone={save.status === "succeeded" || remove.status === "succeeded"}
       dialog={deleteDialog}
       onClosed={goBack}
       actions={
-        <Button
-          grow
-          label={t("common.save")}
-          testID="log-save"
-          disabled={!isValid}
-          onPress={() => save.run(form.getValues(), existing?.id)}
+        <SaveButton
+          control={form.control}
+          existing={existing}
+          onSave={(values) => save.run(values, existing?.id, cravingId)}
         />
       }
     >
       <FormProvider {...form}>
-        <LogFields existing={existing} />
+        <LogFields edited={edited} cravingId={cravingId} />
       </FormProvider>
       {existing && (
         <Button
           variant="destructive"
           icon="trash"
-          label={t("log.delete")}
+          label={t("log.delete", { count: existing.quantity })}
           onPress={() => setIsConfirmingDelete(true)}
         />
       )}

@@ -2,19 +2,21 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
-import { goBack, openTab } from "@/hooks/navigation";
+import { canMarkDay } from "@/domain/dayMarks";
+import { goBack, leaveLinkRoute } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
-import { useAppData } from "@/hooks/useAppState";
-import { setDayMark } from "@/store/logActions";
+import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { setDayMark } from "@/store/dayActions";
 
 export function SmokeFreeSheet(): ReactNode {
   const { t } = useTranslation();
-  const { hasSmoked, isMarked } = useAppData((data) => data.summary.today);
+  const context = useAppContext();
+  const today = useAppData((data) => data.summary.today);
   const mark = useAction(setDayMark, { repeat: "once" });
   const isDone = mark.status === "succeeded";
-  const reason = hasSmoked
+  const reason = !canMarkDay(today)
     ? t("errors.dayHasLogs")
-    : isMarked && mark.status === "idle"
+    : today.isMarked && mark.status === "idle"
       ? t("smokeFree.alreadyMarked")
       : null;
   return (
@@ -23,7 +25,7 @@ export function SmokeFreeSheet(): ReactNode {
       subtitle={t("smokeFree.subtitle")}
       error={mark.error}
       isDone={isDone}
-      onClosed={isDone ? () => openTab("/") : goBack}
+      onClosed={isDone ? () => leaveLinkRoute(context) : goBack}
       actions={
         <Button
           grow

@@ -1,8 +1,12 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeError } from "@/hooks/describeError";
-import { openTab } from "@/hooks/navigation";
+import { leaveLinkRoute } from "@/hooks/navigation";
+import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAppContext } from "@/hooks/useAppState";
+import { useIsScreenFocused } from "@/hooks/useOverlay";
+import { i18n } from "@/i18n";
+import { requireData, type AppContext } from "@/store/appContext";
+import { deleteLog } from "@/store/logActions";
 import { showToast } from "@/store/overlayActions";
 import { redeemWidgetToken, type WidgetCommand } from "@/store/widgetLinkActions";
 
@@ -13,25 +17,38 @@ interface WidgetLinkGateProps {
   children: ReactNode;
 }
 
+/** A log's toast carries its own Undo, because the user may return to a screen other than Home. */
+function showResultToast(context: AppContext, command: WidgetCommand): void {
+  const { undoableLog } = requireData(context.store.getState());
+  if (command === "smokeFree") showToast(context, i18n.t("day.marked"));
+  else if (undoableLog)
+    showUndoToast(context, i18n.t("log.loggedFromWidget"), () => deleteLog(context, undoableLog.id));
+}
+
 export function WidgetLinkGate({ command, token, children }: WidgetLinkGateProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
-  const [showsSheet, setShowsSheet] = useState(!token);
+  const isFocused = useIsScreenFocused();
+  const [status, setStatus] = useState<"redeeming" | "written" | "asking">(token ? "redeeming" : "asking");
 
   useEffect(() => {
     if (!token) return;
     redeemWidgetToken(context, command, token).then(
       (result) => {
-        if (result !== "written") return setShowsSheet(true);
-        showToast(context, t(command === "log" ? "log.loggedFromWidget" : "day.marked"));
-        openTab("/");
+        if (result !== "written") return setStatus("asking");
+        showResultToast(context, command);
+        setStatus("written");
       },
       (error: unknown) => {
+        context.services.logger.logError("redeemWidgetToken", error);
         showToast(context, describeError(error), "error");
-        setShowsSheet(true);
+        setStatus("asking");
       }
     );
-  }, [context, command, token, t]);
+  }, [context, command, token]);
 
-  return showsSheet && children;
+  useEffect(() => {
+    if (status === "written" && isFocused) leaveLinkRoute(context);
+  }, [context, status, isFocused]);
+
+  return status === "asking" && children;
 }

@@ -3,7 +3,7 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { CurrencyField } from "@/components/profile/CurrencyField";
 import { HabitFields } from "@/components/profile/HabitFields";
-import { PeriodPlanFields } from "@/components/profile/PeriodPlanFields";
+import { ApproachFields } from "@/components/profile/ApproachFields";
 import { Button, Card, ErrorMessage, Screen, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useBackAction } from "@/hooks/useBackAction";
@@ -11,6 +11,7 @@ import { getDefaultCurrency } from "@/i18n/deviceLocale";
 import { completeOnboarding, type OnboardingInput } from "@/store/onboardingActions";
 import type { Mode } from "@/types/model";
 import { WelcomeStep } from "./WelcomeStep";
+import { YearlyCost } from "./YearlyCost";
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -49,8 +50,9 @@ export function OnboardingScreen(): ReactNode {
       <Card gap="lg">
         <FormProvider {...form}>
           <HabitFields />
+          <YearlyCost />
           <CurrencyField dependentName="packPrice" />
-          <PeriodPlanFields />
+          <ApproachFields />
         </FormProvider>
       </Card>
       {mode !== "contemplate" && <Text variant="caption">{t("help.topics.interactions.body")}</Text>}

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ScrollView } from "react-native";
 import { RestoreRow } from "@/components/backup/RestoreRow";
 import { MODE_ICONS } from "@/components/profile/modeIcons";
-import { Card, Column, ListRow, Screen, Text } from "@/components/ui";
+import { Card, Column, ListRow, ScreenFrame, ScreenScroll, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { MODES, type Mode } from "@/types/model";
 import { Logo } from "./Logo";
@@ -15,36 +15,39 @@ const styles = StyleSheet.create({
 
 export function WelcomeStep({ onSelect }: { onSelect(mode: Mode): void }): ReactNode {
   const { t } = useTranslation();
+  const scrollView = useRef<ScrollView>(null);
   return (
-    <Screen title={t("common.appName")}>
-      <Column centered style={styles.hero}>
-        <Logo />
-        <Text variant="figure" centered>
-          {t("onboarding.tagline")}
-        </Text>
-        <Text color="onSurfaceVariant" centered>
-          {t("onboarding.privacy")}
-        </Text>
-      </Column>
-      <Column gap="none">
-        <Text variant="title" headingLevel={2}>
-          {t("onboarding.question")}
-        </Text>
-        <Text variant="caption">{t("onboarding.changeLater")}</Text>
-      </Column>
-      {MODES.map((mode) => (
-        <Card key={mode} list>
-          <ListRow
-            icon={MODE_ICONS[mode]}
-            title={t(`modes.${mode}.title`)}
-            detail={t(`modes.${mode}.body`)}
-            onPress={() => onSelect(mode)}
-          />
-        </Card>
-      ))}
-      <Column gap="none" style={styles.restore}>
-        <RestoreRow />
-      </Column>
-    </Screen>
+    <ScreenFrame title={t("common.appName")}>
+      <ScreenScroll ref={scrollView}>
+        <Column centered style={styles.hero}>
+          <Logo />
+          <Text variant="figure" centered>
+            {t("onboarding.tagline")}
+          </Text>
+          <Text color="onSurfaceVariant" centered>
+            {t("onboarding.privacy")}
+          </Text>
+        </Column>
+        <Column gap="none">
+          <Text variant="title" headingLevel={2}>
+            {t("onboarding.question")}
+          </Text>
+          <Text variant="caption">{t("onboarding.changeLater")}</Text>
+        </Column>
+        {MODES.map((mode) => (
+          <Card key={mode} list>
+            <ListRow
+              icon={MODE_ICONS[mode]}
+              title={t(`modes.${mode}.title`)}
+              detail={t(`modes.${mode}.body`)}
+              onPress={() => onSelect(mode)}
+            />
+          </Card>
+        ))}
+        <Column gap="none" style={styles.restore}>
+          <RestoreRow onErrorLayout={() => scrollView.current?.scrollToEnd({ animated: false })} />
+        </Column>
+      </ScreenScroll>
+    </ScreenFrame>
   );
 }

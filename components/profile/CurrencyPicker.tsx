@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
 import { AppColumn } from "@/components/app/AppColumn";
 import { Icon, ListRow, ScreenFrame, ScreenList } from "@/components/ui";
 import { TextField } from "@/components/ui/form";
+import { ModalLayer } from "@/components/ui/ModalLayer";
 import { CURRENCY_NAMES } from "@/content";
 import { searchCurrencies } from "@/domain/currencySearch";
 
@@ -30,7 +30,7 @@ export function CurrencyPicker({ selected, onSelect, onClose }: CurrencyPickerPr
     </FormProvider>
   );
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t("fields.currency")} onRequestClose={onClose}>
+    <ModalLayer label={t("fields.currency")} onRequestClose={onClose}>
       <AppColumn>
         <ScreenFrame title={t("fields.currency")} onBack={onClose} placement="modal">
           <ScreenList
@@ -49,6 +49,6 @@ export function CurrencyPicker({ selected, onSelect, onClose }: CurrencyPickerPr
           />
         </ScreenFrame>
       </AppColumn>
-    </Modal>
+    </ModalLayer>
   );
 }

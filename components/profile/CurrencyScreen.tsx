@@ -3,9 +3,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/ui";
 import { FormScreen, TextField } from "@/components/ui/form";
-import { toMinorUnits } from "@/domain/money";
-import { parseConversion, type ConversionInput } from "@/domain/currencyConversion";
-import { getSavedAmount } from "@/domain/savings";
+import { convertTotals, parseConversion, type ConversionInput } from "@/domain/currencyConversion";
 import { tryParse } from "@/hooks/describeError";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
@@ -22,8 +20,8 @@ export function CurrencyScreen(): ReactNode {
   const form = useForm<ConversionInput>({ mode: "all", defaultValues: { currency: summary.currency, rate: "" } });
   const [currency, rateText] = useWatch({ control: form.control, name: ["currency", "rate"] });
   const rate = tryParse(() => parseConversion({ currency, rate: rateText }, history, goals)).value;
-  const formatPackPrice = (code: string, factor: number): string =>
-    formatMoney(toMinorUnits(summary.today.revision.packPrice * factor, code), code);
+  const before = convertTotals(history, summary, summary.currency, 1);
+  const after = rate === null ? null : convertTotals(history, summary, currency, rate);
   const isChanged = currency !== summary.currency;
 
   return (
@@ -43,11 +41,11 @@ export function CurrencyScreen(): ReactNode {
             name="rate"
             label={t("profile.conversionRate", { from: summary.currency, to: currency })}
             hint={
-              rate === null
+              after === null
                 ? null
                 : t("profile.conversionEcho", {
-                    before: formatPackPrice(summary.currency, 1),
-                    after: formatPackPrice(currency, rate),
+                    before: formatMoney(before.packPrice, before.currency),
+                    after: formatMoney(after.packPrice, currency),
                   })
             }
             inputMode="decimal"
@@ -55,9 +53,10 @@ export function CurrencyScreen(): ReactNode {
           />
         </>
       )}
-      {isConfirming && rate !== null && (
+      {isConfirming && after && (
         <ChangeDialog
-          after={{ ...summary, currency, saved: toMinorUnits(getSavedAmount(summary.today) * rate, currency) }}
+          before={summary}
+          after={{ ...summary, ...after }}
           action={convert}
           onConfirm={() => convert.run(form.getValues())}
           onCancel={() => setIsConfirming(false)}

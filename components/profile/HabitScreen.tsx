@@ -1,44 +1,40 @@
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { RadioList } from "@/components/ui";
-import { parseHabit, toMoneyInput } from "@/domain/inputs";
-import type { HabitChangeScope, ProfileChange } from "@/domain/profileChange";
-import { useAppData, useCurrency, useToday } from "@/hooks/useAppState";
-import { formatDate } from "@/i18n/format";
+import { Card, ListRow, RadioList, Section } from "@/components/ui";
+import { FormScreen } from "@/components/ui/form";
+import { parseEditedHabit, toHabitInput } from "@/domain/inputs";
+import type { HabitChangeScope } from "@/domain/profileChange";
+import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { describeHabit, describePriceDates } from "./describeHabit";
 import { HabitFields, type HabitValues } from "./HabitFields";
-import { ProfileChangeScreen } from "./ProfileChangeScreen";
+import { useProfileChange } from "./useProfileChange";
 
 const SCOPES: HabitChangeScope[] = ["fromToday", "correction"];
 
 export function HabitScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const currency = useCurrency();
-  const revision = useAppData((data) => data.summary.today.revision);
+  const prices = useAppData((data) => data.history.prices);
+  const price = useAppData((data) => data.summary.today.price);
+  const hasEarlierDays = useAppData((data) => data.summary.days.length > 1);
   const [scope, setScope] = useState<HabitChangeScope>("fromToday");
-  const priceText = toMoneyInput(revision.packPrice, currency);
-  const form = useForm<HabitValues>({
-    mode: "all",
-    defaultValues: {
-      currency,
-      baselinePerDay: String(revision.baselinePerDay),
-      perPack: String(revision.perPack),
-      packPrice: priceText,
-    },
-  });
+  const form = useForm<HabitValues>({ mode: "all", values: { currency, ...toHabitInput(price, currency) } });
+  const { action, requestChange, dialog } = useProfileChange();
 
-  const buildChange = (values: HabitValues): ProfileChange => {
-    const habit = parseHabit(values, currency);
-    // A converted price has more decimals than the field shows. Unless it was edited, it keeps them.
-    const packPrice = habit.packPrice === Number(priceText) ? revision.packPrice : habit.packPrice;
-    return { type: "habit", scope, habit: { ...habit, packPrice } };
-  };
+  const saveHabit = (values: HabitValues): void =>
+    requestChange(() => ({
+      type: "habit",
+      scope,
+      habit: parseEditedHabit(values, currency, price),
+      date: price.effectiveDate,
+    }));
 
   return (
-    <ProfileChangeScreen title={t("settings.habit")} form={form} buildChange={buildChange}>
+    <FormScreen title={t("profile.habitTitle")} form={form} action={action} onSave={saveHabit}>
       <HabitFields />
-      {revision.effectiveDate < today && (
+      {hasEarlierDays && (
         <RadioList
           label={t("profile.scope")}
           value={scope}
@@ -46,10 +42,25 @@ export function HabitScreen(): ReactNode {
           options={SCOPES.map((value) => ({
             value,
             label: t(`profile.scopes.${value}.title`),
-            detail: t(`profile.scopes.${value}.body`, { date: formatDate(revision.effectiveDate) }),
+            detail: t(`profile.scopes.${value}.body`),
           }))}
         />
       )}
-    </ProfileChangeScreen>
+      <Section title={t("profile.prices.title")}>
+        <Card list>
+          {[...prices].reverse().map((revision) => (
+            <ListRow
+              key={revision.effectiveDate}
+              testID="price-row"
+              icon="tag"
+              title={describePriceDates(prices, revision)}
+              detail={describeHabit(revision, currency)}
+              onPress={() => router.navigate(`/profile/price/${revision.effectiveDate}`)}
+            />
+          ))}
+        </Card>
+      </Section>
+      {dialog}
+    </FormScreen>
   );
 }

@@ -1,50 +1,75 @@
 import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Notice, RadioList, Text } from "@/components/ui";
-import { getNow } from "@/domain/calendar";
-import { parsePeriodPlan, type PeriodPlanInput } from "@/domain/inputs";
-import { getLatestPeriod } from "@/domain/periods";
+import { PromptCard, RadioList, Text } from "@/components/ui";
+import { FormScreen } from "@/components/ui/form";
+import { toLocalDate } from "@/domain/calendar";
+import { parseApproach, toDateTimeInput, type ApproachInput } from "@/domain/inputs";
+import { findResumableQuitAt, getLatestPeriod } from "@/domain/periods";
+import { getLoggedAverage } from "@/domain/smokingPattern";
 import { useAppData } from "@/hooks/useAppState";
-import { formatDate } from "@/i18n/format";
+import { formatDate, formatNumber } from "@/i18n/format";
 import { MODES } from "@/types/model";
+import { ApproachFields } from "./ApproachFields";
+import { describeRetainedTotals } from "./changeLabels";
 import { MODE_ICONS } from "./modeIcons";
-import { PeriodPlanFields } from "./PeriodPlanFields";
-import { ProfileChangeScreen } from "./ProfileChangeScreen";
+import { useProfileChange } from "./useProfileChange";
 
-/** With `answersAbsence`, the earlier period ends at the first absent date. */
+/** With `followsRelapse`, the screen asks what comes next, and stopping again starts a new attempt. */
 export function ModeScreen({
   initialMode,
-  answersAbsence,
+  followsRelapse,
 }: {
   initialMode?: string;
-  answersAbsence: boolean;
+  followsRelapse: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const latestMode = useAppData((data) => getLatestPeriod(data.history.periods).mode);
-  const absenceFirstDate = useAppData((data) => data.device.absenceFirstDate);
-  const [relapseDate] = useState((answersAbsence && absenceFirstDate) || undefined);
-  const form = useForm<PeriodPlanInput>({
+  const { history, summary } = useAppData((data) => data);
+  const { mode: latestMode, startDate } = getLatestPeriod(history.periods);
+  const [resumableQuitAt] = useState(() => findResumableQuitAt(history.storedPeriods, summary.today.date));
+  const form = useForm<ApproachInput>({
     mode: "all",
     defaultValues: {
       mode: MODES.find((mode) => mode === initialMode) ?? latestMode,
-      quitDateTime: null,
+      quitDateTime: resumableQuitAt === null ? null : toDateTimeInput(resumableQuitAt),
       dailyTarget: "",
     },
   });
   const { field } = useController({ control: form.control, name: "mode" });
-  const isNewPeriod = relapseDate !== undefined || field.value !== latestMode;
+  const { action, requestChange, dialog } = useProfileChange();
+  const [usesAverage, setUsesAverage] = useState(false);
+
+  // Only a clock that ran ahead starts a period other than a quit attempt after today.
+  const isMisdated = latestMode !== "quit" && startDate > summary.today.date;
+  const isNewPeriod = followsRelapse || isMisdated || field.value !== latestMode;
+  const { baselinePerDay } = summary.today.price;
+  const average =
+    (latestMode === "contemplate" && field.value !== latestMode && getLoggedAverage(summary)) || baselinePerDay;
+  const saveApproach = (values: ApproachInput): void =>
+    requestChange((now) => ({
+      type: "newPeriod",
+      approach: parseApproach(values, now),
+      baselinePerDay: usesAverage ? average : undefined,
+    }));
 
   return (
-    <ProfileChangeScreen
-      title={t("settings.mode")}
+    <FormScreen
+      title={t(followsRelapse ? "profile.nextTitle" : "profile.modeTitle")}
       form={form}
+      action={action}
       canSave={isNewPeriod}
-      buildChange={(values) => ({ type: "newPeriod", plan: parsePeriodPlan(values, getNow()), relapseDate })}
+      onSave={saveApproach}
     >
-      {relapseDate && <Notice message={t("profile.absenceIntro", { date: formatDate(relapseDate) })} />}
+      {followsRelapse && (
+        <PromptCard
+          icon="heart"
+          tone="primary"
+          title={describeRetainedTotals(summary) ?? t("profile.relapseTitle")}
+          body={t("profile.relapseBody")}
+        />
+      )}
       <RadioList
-        label={t("onboarding.question")}
+        label={t(followsRelapse ? "profile.nextQuestion" : "profile.modeQuestion")}
         value={field.value}
         onSelect={field.onChange}
         options={MODES.map((value) => ({
@@ -54,7 +79,30 @@ export function ModeScreen({
           detail: t(`modes.${value}.body`),
         }))}
       />
-      {isNewPeriod ? <PeriodPlanFields /> : <Text variant="caption">{t("profile.currentMode")}</Text>}
-    </ProfileChangeScreen>
+      {isNewPeriod ? <ApproachFields /> : <Text variant="caption">{t("profile.currentMode")}</Text>}
+      {resumableQuitAt && field.value === "quit" && (
+        <Text variant="caption">{t("profile.resumeHint", { date: formatDate(toLocalDate(resumableQuitAt)) })}</Text>
+      )}
+      {average !== baselinePerDay && (
+        <RadioList
+          label={t("profile.baseline.question")}
+          value={usesAverage}
+          onSelect={setUsesAverage}
+          options={[
+            {
+              value: true,
+              label: t("profile.baseline.perDay", { amount: formatNumber(average) }),
+              detail: t("profile.baseline.logged"),
+            },
+            {
+              value: false,
+              label: t("profile.baseline.perDay", { amount: formatNumber(baselinePerDay) }),
+              detail: t("profile.baseline.entered"),
+            },
+          ]}
+        />
+      )}
+      {dialog}
+    </FormScreen>
   );
 }

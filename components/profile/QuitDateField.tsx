@@ -6,11 +6,13 @@ import { addDays, countDaysBetween, getNow, toLocalDate, toTimeOfDay } from "@/d
 import type { DateTimeInput } from "@/domain/inputs";
 import { useClock } from "@/hooks/useAppState";
 import { useParsedField } from "@/hooks/useParsedField";
+import type { TimeOfDay } from "@/types/model";
 
 interface QuitDateValues {
   quitDateTime: DateTimeInput | null;
 }
 
+const FUTURE_PRESET_TIME: TimeOfDay = "07:00";
 const PRESETS = [
   ["now", 0],
   ["yesterday", -1],
@@ -40,7 +42,11 @@ export function QuitDateField<Values extends QuitDateValues>({
         options={PRESETS.map(([name, dayOffset]) => ({ value: dayOffset, label: t(`fields.quitDatePresets.${name}`) }))}
         value={value ? countDaysBetween(today, value.date) || null : 0}
         onSelect={(dayOffset) =>
-          onChange(dayOffset === 0 ? null : { date: addDays(today, dayOffset), time: toTimeOfDay(getNow()) })
+          onChange(
+            dayOffset === 0
+              ? null
+              : { date: addDays(today, dayOffset), time: dayOffset > 0 ? FUTURE_PRESET_TIME : toTimeOfDay(getNow()) }
+          )
         }
       />
       <DateTimeInputs label={label} value={value} onChange={onChange} />

@@ -2,12 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { RadioList, Row } from "@/components/ui";
-import { Field, TemporalInput } from "@/components/ui/form";
+import { Field, FormScreen, TemporalInput } from "@/components/ui/form";
 import { getNow } from "@/domain/calendar";
 import { toDateTimeInput } from "@/domain/inputs";
 import { getQuitAt } from "@/domain/periods";
 import {
-  getDefaultRelapseDate,
   parseNewQuitTime,
   parseQuitDateChange,
   parseRelapseDate,
@@ -18,8 +17,8 @@ import { useAppData, useToday } from "@/hooks/useAppState";
 import { useParsedField } from "@/hooks/useParsedField";
 import type { Instant } from "@/types/model";
 import { ModeScreen } from "./ModeScreen";
-import { ProfileChangeScreen } from "./ProfileChangeScreen";
 import { QuitDateField } from "./QuitDateField";
+import { useProfileChange } from "./useProfileChange";
 
 function RelapseDateField(): ReactNode {
   const { t } = useTranslation();
@@ -48,42 +47,51 @@ function QuitDateForm({
   const { t } = useTranslation();
   const today = useToday();
   const history = useAppData((data) => data.history);
+  const [hasBegun] = useState(() => quitAt <= getNow());
   const getDefaults = (intent: QuitDateInput["intent"]): QuitDateInput => ({
     intent,
-    relapseDate: getDefaultRelapseDate(history, today),
+    relapseDate: today,
     quitDateTime: intent === "correction" ? toDateTimeInput(quitAt) : null,
   });
-  const form = useForm<QuitDateInput>({ mode: "all", defaultValues: getDefaults(initialIntent) });
+  const form = useForm<QuitDateInput>({
+    mode: "all",
+    defaultValues: getDefaults(hasBegun ? initialIntent : "correction"),
+  });
+  const { action, requestChange, dialog } = useProfileChange();
   const intent = useController({ control: form.control, name: "intent" }).field.value;
 
   return (
-    <ProfileChangeScreen
+    <FormScreen
       title={t("fields.quitDate")}
       form={form}
-      buildChange={(values) => parseQuitDateChange(values, history, getNow())}
+      action={action}
+      onSave={(values) => requestChange((now) => parseQuitDateChange(values, history, now))}
     >
-      <RadioList
-        label={t("profile.quitDateChange")}
-        value={intent}
-        onSelect={(nextIntent) => form.reset(getDefaults(nextIntent))}
-        options={QUIT_DATE_INTENTS.map((value) => ({
-          value,
-          label: t(`profile.quitDateChanges.${value}.title`),
-          detail: t(`profile.quitDateChanges.${value}.body`),
-        }))}
-      />
+      {hasBegun && (
+        <RadioList
+          label={t("profile.quitDateChange")}
+          value={intent}
+          onSelect={(nextIntent) => form.reset(getDefaults(nextIntent))}
+          options={QUIT_DATE_INTENTS.map((value) => ({
+            value,
+            label: t(`profile.quitDateChanges.${value}.title`),
+            detail: t(`profile.quitDateChanges.${value}.body`),
+          }))}
+        />
+      )}
       {intent === "newAttempt" && <RelapseDateField />}
       <QuitDateField<QuitDateInput>
         key={intent}
         label={t(intent === "newAttempt" ? "profile.newQuitDate" : "fields.quitDate")}
         parse={(values) => parseNewQuitTime(values, history, getNow())}
       />
-    </ProfileChangeScreen>
+      {dialog}
+    </FormScreen>
   );
 }
 
 export function QuitDateScreen({ intent }: { intent?: string }): ReactNode {
   const [quitAt] = useState(useAppData((data) => getQuitAt(data.history.periods)));
-  if (!quitAt) return <ModeScreen initialMode="quit" answersAbsence={false} />;
+  if (!quitAt) return <ModeScreen initialMode="quit" followsRelapse={false} />;
   return <QuitDateForm quitAt={quitAt} initialIntent={intent === "newAttempt" ? intent : "correction"} />;
 }

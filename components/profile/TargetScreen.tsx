@@ -1,26 +1,30 @@
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { parseDailyTarget, type PeriodPlanInput } from "@/domain/inputs";
-import { getLatestTarget } from "@/domain/revisions";
+import { FormScreen } from "@/components/ui/form";
+import { parseDailyTarget, type ApproachInput } from "@/domain/inputs";
+import { getLatestTarget } from "@/domain/targets";
 import { useAppData } from "@/hooks/useAppState";
-import { PeriodPlanFields } from "./PeriodPlanFields";
-import { ProfileChangeScreen } from "./ProfileChangeScreen";
+import { ApproachFields } from "./ApproachFields";
+import { useProfileChange } from "./useProfileChange";
 
 export function TargetScreen(): ReactNode {
   const { t } = useTranslation();
-  const target = useAppData((data) => getLatestTarget(data.history.revisions));
-  const form = useForm<PeriodPlanInput>({
+  const target = useAppData((data) => getLatestTarget(data.history.targets));
+  const form = useForm<ApproachInput>({
     mode: "all",
     defaultValues: { mode: "reduce", quitDateTime: null, dailyTarget: String(target ?? "") },
   });
+  const { action, requestChange, dialog } = useProfileChange();
   return (
-    <ProfileChangeScreen
+    <FormScreen
       title={t("fields.dailyTarget")}
       form={form}
-      buildChange={(values) => ({ type: "target", dailyTarget: parseDailyTarget(values.dailyTarget) })}
+      action={action}
+      onSave={(values) => requestChange(() => ({ type: "target", dailyTarget: parseDailyTarget(values.dailyTarget) }))}
     >
-      <PeriodPlanFields />
-    </ProfileChangeScreen>
+      <ApproachFields />
+      {dialog}
+    </FormScreen>
   );
 }

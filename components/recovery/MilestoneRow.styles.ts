@@ -23,5 +23,5 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.outline,
   },
   reachedDot: { backgroundColor: colors.primary },
-  lockedCard: { backgroundColor: colors.surfaceVariant },
+  mutedCard: { backgroundColor: colors.surfaceVariant },
 }));

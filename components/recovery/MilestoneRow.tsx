@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge, Card, ErrorMessage, Row, Text, Touchable, type BadgeProps } from "@/components/ui";
@@ -18,27 +18,47 @@ interface MilestoneRowProps {
   milestone: Milestone;
   status: MilestoneStatus;
   /** The formatted time until a locked milestone is Ready. */
-  wait: string | null;
+  remainingTime: string | null;
+  isNext: boolean;
+  isRestarted: boolean;
+  ref?: Ref<View>;
 }
 
-export const MilestoneRow = memo(function MilestoneRow({ milestone, status, wait }: MilestoneRowProps): ReactNode {
+export const MilestoneRow = memo(function MilestoneRow({
+  milestone,
+  status,
+  remainingTime,
+  isNext,
+  isRestarted,
+  ref,
+}: MilestoneRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const check = useAction(setMilestoneChecked);
   const isLocked = status === "locked";
+  const isMuted = isLocked && !isNext;
   const card = (
-    <Card gap="xs" style={isLocked && styles.lockedCard}>
+    <Card gap="xs" highlighted={isNext} style={isMuted && styles.mutedCard}>
       <Row spread wrap>
-        <Text variant="label" color={isLocked ? "onSurfaceVariant" : "primary"}>
+        <Text variant="label" color={isMuted ? "onSurfaceVariant" : "primary"}>
           {milestone.offsetLabel}
         </Text>
         <Badge {...STATUS_APPEARANCE[status]} label={t(`recovery.status.${status}`)} />
       </Row>
-      <Text variant="strong" color={isLocked ? "onSurfaceVariant" : "onSurface"}>
+      <Text variant="strong" color={isMuted ? "onSurfaceVariant" : "onSurface"}>
         {milestone.title}
       </Text>
       <Text variant="caption">{milestone.body}</Text>
-      {wait && <Text variant="label">{t("recovery.unlocksIn", { duration: wait })}</Text>}
+      {isRestarted && !isLocked && (
+        <Text variant="label" color="warning">
+          {t("recovery.restarted")}
+        </Text>
+      )}
+      {remainingTime && (
+        <Text variant="label" color={isMuted ? "onSurfaceVariant" : "primary"}>
+          {t(isNext ? "recovery.next" : "recovery.unlocksIn", { duration: remainingTime })}
+        </Text>
+      )}
       {status === "ready" && (
         <Text variant="label" color="info">
           {t("recovery.check")}
@@ -47,7 +67,7 @@ export const MilestoneRow = memo(function MilestoneRow({ milestone, status, wait
     </Card>
   );
   return (
-    <View testID="milestone-row" style={[styles.row, !isLocked && styles.reachedRow]}>
+    <View ref={ref} testID="milestone-row" style={[styles.row, !isLocked && styles.reachedRow]}>
       <View style={[styles.dot, !isLocked && styles.reachedDot]} />
       {isLocked ? (
         card

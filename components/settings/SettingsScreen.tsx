@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { EraseRow } from "@/components/backup/EraseRow";
-import { ExportRow } from "@/components/backup/ExportRow";
-import { RestoreRow } from "@/components/backup/RestoreRow";
+import { ErrorLogRow } from "@/components/failure/ErrorLogRow";
 import { Card, ListRow, Screen, Section } from "@/components/ui";
-import { PlanRows } from "./PlanRows";
+import { DataSection } from "./DataSection";
+import { ProfileRows } from "./ProfileRows";
 import { ReminderCard } from "./ReminderCard";
 import { ThemeCard } from "./ThemeCard";
 
@@ -13,8 +12,8 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen placement="tab" title={t("settings.title")}>
-      <Section title={t("settings.plan")}>
-        <PlanRows />
+      <Section title={t("settings.profile")}>
+        <ProfileRows />
       </Section>
       <Section title={t("settings.appearance")}>
         <ThemeCard />
@@ -22,13 +21,7 @@ export function SettingsScreen(): ReactNode {
       <Section title={t("settings.reminders")}>
         <ReminderCard />
       </Section>
-      <Section title={t("settings.data")}>
-        <Card list>
-          <ExportRow />
-          <RestoreRow />
-          <EraseRow />
-        </Card>
-      </Section>
+      <DataSection />
       <Section title={t("settings.about")}>
         <Card list>
           <ListRow
@@ -43,6 +36,7 @@ export function SettingsScreen(): ReactNode {
             detail={t("settings.supportHint")}
             onPress={() => router.navigate("/support")}
           />
+          <ErrorLogRow />
         </Card>
       </Section>
     </Screen>

@@ -1,27 +1,42 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, ErrorMessage, Notice, QueryView, Screen, Spinner } from "@/components/ui";
+import { Button, EmptyState, Notice, QueryView, Screen, Spinner } from "@/components/ui";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { useIsScreenFocused } from "@/hooks/useOverlay";
 import { useQuery } from "@/hooks/useQuery";
 import type { TipProductId } from "@/services/types";
 import { showToast } from "@/store/overlayActions";
-import { buyTip, loadTipCatalog, type TipCatalog } from "@/store/supportActions";
-import type { PurchaseState } from "@/types/model";
+import { buyTip, loadTipCatalog, type TipCatalog, type TipResult } from "@/store/supportActions";
 
 function TipTiers({ isAvailable, products }: TipCatalog): ReactNode {
   const { t } = useTranslation();
   const context = useAppContext();
-  const buy = useAction(buyTip);
-  const [result, setResult] = useState<PurchaseState>();
-  const isBuying = buy.status === "pending";
+  const purchase = useAction(buyTip);
+  const [result, setResult] = useState<TipResult>();
+  const isBuying = purchase.status === "pending";
+  const isFocused = useIsScreenFocused();
+  const isVisibleRef = useRef(false);
 
-  const buyTier = async (productId: TipProductId): Promise<void> => {
+  useEffect(() => {
+    isVisibleRef.current = isFocused;
+    return () => {
+      isVisibleRef.current = false;
+    };
+  }, [isFocused]);
+
+  /** A purchase can end after the user has left this screen. */
+  const showResult = (tipResult: TipResult): void => {
+    setResult(tipResult);
+    if (tipResult === "failed" || !isVisibleRef.current) {
+      showToast(context, t(`support.${tipResult}`), ["done", "pending"].includes(tipResult) ? "success" : "error");
+    }
+  };
+
+  const buyTier = (productId: TipProductId): void => {
     setResult(undefined);
-    const state = (await buy.run(productId))?.value;
-    setResult(state);
-    if (state === "failed") showToast(context, t("support.failed"), "error");
+    void purchase.run(productId, showResult);
   };
 
   return (
@@ -38,8 +53,7 @@ function TipTiers({ isAvailable, products }: TipCatalog): ReactNode {
       {!isAvailable && <Notice message={t("support.unavailable")} />}
       {isBuying && <Spinner />}
       {result === "done" && <Notice icon="heart" tone="primary" message={t("support.done")} />}
-      {result === "pending" && <Notice icon="clock" message={t("support.pending")} />}
-      <ErrorMessage message={buy.error} />
+      {(result === "pending" || result === "timedOut") && <Notice icon="clock" message={t(`support.${result}`)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, ErrorMessage, Row, Text } from "@/components/ui";
+import { Card, Column, ErrorMessage, IconTile, Row, Text, type IconName } from "@/components/ui";
 import type { ShieldProgress } from "@/domain/shield";
 import type { LocalDate } from "@/types/model";
 
@@ -10,28 +10,31 @@ export interface ActivityProps {
 }
 
 interface ActivityCardProps {
+  icon: IconName;
   title: string;
-  isDone: boolean;
-  error: string | null;
   /** Shown until the activity is done. */
+  detail: string;
+  isDone: boolean;
+  error?: string | null;
   children: ReactNode;
 }
 
-export function ActivityCard({ title, isDone, error, children }: ActivityCardProps): ReactNode {
+export function ActivityCard({ icon, title, detail, isDone, error, children }: ActivityCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row spread wrap>
-        <Text variant="title" headingLevel={2}>
-          {title}
-        </Text>
-        {isDone ? (
-          <Badge icon="check" label={t("common.done")} />
-        ) : (
-          <Badge icon="circleDot" tone="neutral" label={t("shield.toDo")} />
-        )}
+    <Card testID="shield-activity">
+      <Row gap="md" alignTop>
+        <IconTile icon={isDone ? "check" : icon} tone={isDone ? "solid" : "info"} />
+        <Column gap="none" fill>
+          <Text variant="subheading" headingLevel={2}>
+            {title}
+          </Text>
+          <Text variant="detail" color={isDone ? "primary" : undefined}>
+            {isDone ? t("common.done") : detail}
+          </Text>
+        </Column>
       </Row>
-      {!isDone && children}
+      {children}
       <ErrorMessage message={error} />
     </Card>
   );

@@ -1,38 +1,53 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BreathingGuide } from "@/components/sos/BreathingGuide";
-import { Button, Text } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { SHIELD_BREATHING_SECONDS } from "@/domain/shield";
 import { playHaptic } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
+import { formatCountdown } from "@/i18n/format";
 import { saveShieldProgress } from "@/store/shieldActions";
 import { ActivityCard, type ActivityProps } from "./ActivityCard";
+import { useAutosave } from "./useAutosave";
+
+const AUTOSAVE_INTERVAL_MS = 5000;
 
 export function BreathingActivity({ slipDate, progress }: ActivityProps): ReactNode {
   const { t } = useTranslation();
-  const save = useAction(saveShieldProgress);
-  const [isBreathing, setIsBreathing] = useState(false);
+  const save = useAction(saveShieldProgress, { repeat: "queue", tracksPending: false });
+  const [isStarted, setIsStarted] = useState(false);
+  const [reportedSeconds, setReportedSeconds] = useState(0);
+  const breathingSeconds = Math.max(reportedSeconds, progress.breathingSeconds);
+  const isDone = progress.breathingDone;
+  useAutosave(!isDone && breathingSeconds > progress.breathingSeconds, AUTOSAVE_INTERVAL_MS, () =>
+    save.run(slipDate, { breathingSeconds })
+  );
 
-  const saveSession = async (): Promise<void> => {
-    if (await save.run(slipDate, { breathingDone: true })) playHaptic("success");
+  const completeSession = async (): Promise<void> => {
+    if (await save.run(slipDate, { breathingSeconds: SHIELD_BREATHING_SECONDS })) playHaptic("success");
   };
-
+  const startLabel =
+    breathingSeconds > 0
+      ? t("shield.breathing.resume", { time: formatCountdown(SHIELD_BREATHING_SECONDS - breathingSeconds) })
+      : t("shield.breathing.start");
   return (
-    <ActivityCard title={t("shield.breathing.title")} isDone={progress.breathingDone} error={save.error}>
-      {save.status !== "idle" ? (
-        <Button label={t("shield.breathing.save")} onPress={saveSession} />
-      ) : isBreathing ? (
-        <BreathingGuide showsCountdown targetSeconds={SHIELD_BREATHING_SECONDS} onTargetReached={saveSession} />
+    <ActivityCard
+      icon="wind"
+      title={t("shield.breathing.title")}
+      detail={t("shield.breathing.body")}
+      isDone={isDone}
+      error={save.error}
+    >
+      {isDone ? null : isStarted ? (
+        <BreathingGuide
+          showsCountdown
+          initialSeconds={progress.breathingSeconds}
+          targetSeconds={SHIELD_BREATHING_SECONDS}
+          onProgress={setReportedSeconds}
+          onTargetReached={completeSession}
+        />
       ) : (
-        <>
-          <Text color="onSurfaceVariant">{t("shield.breathing.body")}</Text>
-          <Button
-            variant="tonal"
-            icon="wind"
-            label={t("shield.breathing.start")}
-            onPress={() => setIsBreathing(true)}
-          />
-        </>
+        <Button variant="tonal" label={startLabel} onPress={() => setIsStarted(true)} />
       )}
     </ActivityCard>
   );

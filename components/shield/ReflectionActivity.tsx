@@ -1,44 +1,73 @@
+import { router } from "expo-router";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui";
-import { TextField } from "@/components/ui/form";
-import { isReflectionComplete, parseReflection } from "@/domain/inputs";
+import { Button, ErrorMessage, Text } from "@/components/ui";
+import { isReflectionComplete, parseReflectionDraft } from "@/domain/inputs";
+import { tryParse } from "@/hooks/describeError";
 import { useAction } from "@/hooks/useAction";
-import { useIsForeground } from "@/hooks/useIsForeground";
 import { saveShieldProgress } from "@/store/shieldActions";
 import { ActivityCard, type ActivityProps } from "./ActivityCard";
+import { ReflectionField } from "./ReflectionField";
+import { useAutosave } from "./useAutosave";
 
-export function ReflectionActivity({ slipDate, progress: { reflection } }: ActivityProps): ReactNode {
+const AUTOSAVE_INTERVAL_MS = 1500;
+
+function DraftForm({ slipDate, progress }: ActivityProps): ReactNode {
   const { t } = useTranslation();
   const save = useAction(saveShieldProgress);
-  const form = useForm({ mode: "onTouched", defaultValues: { reflection } });
-  const isForeground = useIsForeground();
-
-  const saveDraft = useEffectEvent(() => {
-    if (form.getValues("reflection").trim() !== reflection) void save.run(slipDate, form.getValues());
+  const saveDraft = useAction(saveShieldProgress, { repeat: "queue", tracksPending: false });
+  const storedDraft = progress.reflectionDraft ?? "";
+  const form = useForm({ mode: "onTouched", defaultValues: { reflection: storedDraft } });
+  const text = useWatch({ control: form.control, name: "reflection" });
+  const reflectionDraft = tryParse(() => parseReflectionDraft(text)).value ?? storedDraft;
+  const { isDirty } = form.formState;
+  // The draft from the previous visit can still be in the write queue when this form mounts.
+  const adoptDraft = useEffectEvent((reflection: string) => {
+    if (!isDirty && reflection !== text) form.reset({ reflection });
   });
-  // The draft is stored when the user leaves the screen or the app.
-  useEffect(() => (isForeground ? () => saveDraft() : undefined), [isForeground]);
+  useEffect(() => adoptDraft(storedDraft), [storedDraft]);
 
+  const isSubmitted = save.status === "pending" || save.status === "succeeded";
+  useAutosave(reflectionDraft !== storedDraft && !isSubmitted, AUTOSAVE_INTERVAL_MS, () =>
+    saveDraft.run(slipDate, { reflectionDraft })
+  );
   return (
-    <ActivityCard title={t("shield.reflection.title")} isDone={isReflectionComplete(reflection)} error={save.error}>
-      <FormProvider {...form}>
-        <TextField
-          name="reflection"
-          label={t("shield.reflection.label")}
-          hint={t("shield.reflection.hint")}
-          parse={parseReflection}
-          multiline
-        />
-      </FormProvider>
+    <FormProvider {...form}>
+      <ReflectionField />
       <Button
         variant="tonal"
-        icon="notebookPen"
         label={t("shield.reflection.save")}
-        disabled={!form.formState.isValid}
-        onPress={() => save.run(slipDate, form.getValues())}
+        disabled={!isReflectionComplete(text)}
+        onPress={() => save.run(slipDate, { reflection: text })}
       />
+      <ErrorMessage message={save.error ?? saveDraft.error} />
+    </FormProvider>
+  );
+}
+
+export function ReflectionActivity({ slipDate, progress }: ActivityProps): ReactNode {
+  const { t } = useTranslation();
+  const isDone = isReflectionComplete(progress.reflection);
+  return (
+    <ActivityCard
+      icon="notebookPen"
+      title={t("shield.reflection.title")}
+      detail={t(progress.reflectionDraft ? "shield.reflection.draftSaved" : "shield.reflection.body")}
+      isDone={isDone}
+    >
+      {isDone ? (
+        <>
+          <Text>{progress.reflection}</Text>
+          <Button
+            variant="secondary"
+            label={t("shield.reflection.edit")}
+            onPress={() => router.navigate(`/reflection/${slipDate}`)}
+          />
+        </>
+      ) : (
+        <DraftForm slipDate={slipDate} progress={progress} />
+      )}
     </ActivityCard>
   );
 }

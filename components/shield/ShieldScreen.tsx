@@ -1,52 +1,48 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, LinearProgress, Screen, Text } from "@/components/ui";
+import { Button, Card, EmptyState, Screen } from "@/components/ui";
 import { findDayRecord } from "@/domain/dayStatus";
-import { countCompletedActivities, getShieldProgress, SHIELD_ACTIVITY_COUNT } from "@/domain/shield";
+import { findReflectionAttempt } from "@/domain/dayTimeline";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
-import { BreathingActivity } from "./BreathingActivity";
-import { ReflectionActivity } from "./ReflectionActivity";
-import { ShieldDeadline } from "./ShieldDeadline";
-import { WalkActivity } from "./WalkActivity";
+import { CompletedShield } from "./CompletedShield";
+import { OpenShield } from "./OpenShield";
+import { ReflectionRow } from "./ReflectionRow";
+import { describeShieldDenial } from "./shieldLabels";
 
-export function ShieldScreen({ slipDate }: { slipDate: string }): ReactNode {
+/** The shield of the slip to which `date` belongs. `date` is an unchecked link parameter. */
+export function ShieldScreen({ date }: { date: string }): ReactNode {
   const { t } = useTranslation();
-  const summary = useAppData((data) => data.summary);
-  const progress = useAppData((data) => getShieldProgress(data.history.shieldAttempts, slipDate));
+  const { days, shieldableDates } = useAppData((data) => data.summary);
+  const day = findDayRecord(days, date);
+  const slipDate = day?.slipDate ?? date;
+  const attempt = useAppData(({ history }) => findReflectionAttempt(history.shieldAttempts, slipDate));
+  if (shieldableDates.includes(slipDate)) return <OpenShield key={slipDate} slipDate={slipDate} />;
 
-  if (!summary.shieldableDates.includes(slipDate)) {
-    const day = findDayRecord(summary.days, slipDate);
-    return (
-      <Screen title={t("shield.title")} onBack={goBack} footer={<Button label={t("common.done")} onPress={goBack} />}>
-        {day?.status === "shielded" ? (
-          <EmptyState
-            icon="shieldCheck"
-            tone="info"
-            title={t("shield.completed.title")}
-            body={t("shield.completed.body", { count: summary.streakDays })}
-          />
-        ) : (
-          <EmptyState
-            icon="shield"
-            tone="neutral"
-            title={t("shield.unavailable")}
-            body={t(day?.shieldDenial ? `shield.denial.${day.shieldDenial}` : "shield.notNeeded")}
-          />
-        )}
-      </Screen>
-    );
-  }
-
-  const done = countCompletedActivities(progress);
-  const progressLabel = t("shield.progress", { done });
+  const [nextSlipDate] = shieldableDates;
+  const footer = nextSlipDate ? (
+    <Button label={t("shield.next")} onPress={() => router.replace(`/shield/${nextSlipDate}`)} />
+  ) : (
+    <Button label={t("common.done")} onPress={goBack} />
+  );
   return (
-    <Screen title={t("shield.title")} onBack={goBack} headerAction={<Text variant="label">{progressLabel}</Text>}>
-      <LinearProgress percent={(100 * done) / SHIELD_ACTIVITY_COUNT} label={progressLabel} />
-      <ShieldDeadline slipDate={slipDate} />
-      <BreathingActivity slipDate={slipDate} progress={progress} />
-      <WalkActivity slipDate={slipDate} progress={progress} />
-      <ReflectionActivity slipDate={slipDate} progress={progress} />
+    <Screen title={t("shield.title")} onBack={goBack} footer={footer}>
+      {day?.status === "shielded" ? (
+        <CompletedShield slipDate={slipDate} />
+      ) : (
+        <EmptyState
+          icon="shield"
+          tone="neutral"
+          title={t("shield.unavailable")}
+          body={day?.shieldDenial ? describeShieldDenial(day.shieldDenial) : t("shield.notNeeded")}
+        />
+      )}
+      {attempt && (
+        <Card list>
+          <ReflectionRow attempt={attempt} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,27 +1,40 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
-import { Icon, Text } from "@/components/ui";
+import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
+import { HeroGradient } from "@/components/ui";
+import { Radius, Spacing } from "@/constants/layout";
 import { BREATH_SECONDS, type BreathPhase } from "@/domain/breathing";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { useTheme } from "@/hooks/useTheme";
+import { createStylesHook } from "@/hooks/useTheme";
 
-const SCALES: Record<BreathPhase, number> = { inhale: 1, exhale: 0.6 };
-const MAX_DIAMETER = 200;
+export const CIRCLE_DIAMETER = 196;
 
-const styles = StyleSheet.create({ frame: { alignItems: "center", justifyContent: "center" } });
+/** At its smallest, the disc still encloses the text on it. */
+const SCALES: Record<BreathPhase, number> = { inhale: 1, exhale: 0.78 };
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    width: CIRCLE_DIAMETER,
+    height: CIRCLE_DIAMETER,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: Radius.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  ring: { borderRadius: Radius.pill, backgroundColor: colors.primary, opacity: 0.22 },
+  disc: { flex: 1, margin: Spacing.sm, borderRadius: Radius.pill },
+}));
 
 interface BreathingCircleProps {
   phase: BreathPhase;
   isRunning: boolean;
-  remainingSeconds: number;
+  /** Drawn on the disc, at a constant size. */
+  children: ReactNode;
 }
 
-/** Grows on the inhale and shrinks on the exhale. With reduced motion, only the arrow and the count change. */
-export function BreathingCircle({ phase, isRunning, remainingSeconds }: BreathingCircleProps): ReactNode {
-  const { colors } = useTheme();
+/** Grows on the inhale and shrinks on the exhale. With reduced motion, it keeps one size. */
+export function BreathingCircle({ phase, isRunning, children }: BreathingCircleProps): ReactNode {
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height / 4);
   const [scale] = useState(() => new Animated.Value(SCALES.exhale));
 
   useEffect(() => {
@@ -37,22 +50,12 @@ export function BreathingCircle({ phase, isRunning, remainingSeconds }: Breathin
   }, [scale, phase, isRunning, isMotionReduced]);
 
   return (
-    <View aria-hidden style={[styles.frame, { width: diameter, height: diameter }]}>
-      <Svg viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
-        <Circle r={50} fill={colors.primaryContainer} />
-      </Svg>
+    <View style={styles.frame}>
       <Animated.View testID="breathing-circle" style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}>
-        <Svg viewBox="-50 -50 100 100">
-          <Circle r={50} fill={colors.primary} fillOpacity={0.25} />
-          <Circle r={42} fill={colors.primary} />
-        </Svg>
+        <View style={[StyleSheet.absoluteFill, styles.ring]} />
+        <HeroGradient style={styles.disc} />
       </Animated.View>
-      <View style={styles.frame}>
-        <Icon name={phase === "inhale" ? "arrowUp" : "arrowDown"} color="onPrimary" />
-        <Text variant="figure" color="onPrimary">
-          {remainingSeconds}
-        </Text>
-      </View>
+      {children}
     </View>
   );
 }

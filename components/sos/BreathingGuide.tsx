@@ -1,59 +1,86 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
 import { Badge, Column, IconButton, LiveText, Row, Text } from "@/components/ui";
-import { getBreathProgress } from "@/domain/breathing";
-import { playHaptic } from "@/hooks/haptics";
+import { Size, Spacing } from "@/constants/layout";
+import { getBreathProgress, type BreathPhase } from "@/domain/breathing";
+import { playPulses } from "@/hooks/haptics";
 import { useElapsedSeconds } from "@/hooks/useElapsedSeconds";
-import { useIsForeground } from "@/hooks/useIsForeground";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { formatCountdown } from "@/i18n/format";
 import { BreathingCircle } from "./BreathingCircle";
 import { KeepAwake } from "./KeepAwake";
 
+const PULSE_COUNTS: Record<BreathPhase, number> = { inhale: 1, exhale: 2 };
+/** The zero-based breaths during which the hint on haptics replaces the note on dizziness. */
+const HAPTICS_HINT_CYCLES = [2, 3];
+
+const styles = StyleSheet.create({
+  instruction: { paddingTop: Spacing.lg },
+  // The row lies in the corners beside the lower part of the circle.
+  controls: { alignSelf: "stretch", alignItems: "flex-end", marginTop: -Size.touchTarget - Spacing.sm },
+});
+
 interface BreathingGuideProps {
+  /** The breathing time to continue from. It is read on mount. */
+  initialSeconds?: number;
+  /** Receives the total breathing time each time it grows by a second. */
+  onProgress?: (elapsedSeconds: number) => void;
   targetSeconds: number;
-  /** Called once, after `targetSeconds` of breathing. Time counts only while the guide is on screen. */
+  /** Called once, when the total breathing time is at least `targetSeconds`. */
   onTargetReached(): void;
   showsCountdown?: boolean;
 }
 
-export function BreathingGuide({ targetSeconds, onTargetReached, showsCountdown }: BreathingGuideProps): ReactNode {
+/** Breathing time counts only while the guide's screen is visible and the guide is not paused. */
+export function BreathingGuide({
+  initialSeconds = 0,
+  onProgress,
+  targetSeconds,
+  onTargetReached,
+  showsCountdown,
+}: BreathingGuideProps): ReactNode {
   const { t } = useTranslation();
   const [isPaused, setIsPaused] = useState(false);
-  const isForeground = useIsForeground();
-  const isRunning = useIsFocused() && isForeground && !isPaused;
-  const elapsedSeconds = useElapsedSeconds(isRunning);
+  const isRunning = useIsScreenVisible() && !isPaused;
+  const elapsedSeconds = useElapsedSeconds(isRunning, initialSeconds);
   const { phase, phaseRemainingSeconds, completedCycleCount } = getBreathProgress(elapsedSeconds);
   const hasReachedTarget = elapsedSeconds >= targetSeconds;
   const handleTargetReached = useEffectEvent(onTargetReached);
+  const reportProgress = useEffectEvent((seconds: number) => {
+    if (seconds > initialSeconds) onProgress?.(seconds);
+  });
 
-  useEffect(() => {
-    if (isRunning) playHaptic(phase === "inhale" ? "medium" : "light");
-  }, [isRunning, phase]);
+  useEffect(() => (isRunning ? playPulses(PULSE_COUNTS[phase]) : undefined), [isRunning, phase]);
+  useEffect(() => reportProgress(elapsedSeconds), [elapsedSeconds]);
   useEffect(() => {
     if (hasReachedTarget) handleTargetReached();
   }, [hasReachedTarget]);
 
+  const showsHapticsHint = Platform.OS !== "web" && HAPTICS_HINT_CYCLES.includes(completedCycleCount);
   const instruction = isPaused ? "paused" : phase;
   return (
-    <Column centered>
+    <Column gap="sm" centered>
       {isRunning && <KeepAwake />}
-      <BreathingCircle phase={phase} isRunning={isRunning} remainingSeconds={phaseRemainingSeconds} />
-      <Column gap="none" centered>
-        <LiveText variant="heading">{t(`sos.breathe.${instruction}.title`)}</LiveText>
-        <Text color="onSurfaceVariant" centered>
-          {t(`sos.breathe.${instruction}.detail`)}
+      <BreathingCircle phase={phase} isRunning={isRunning}>
+        <Column gap="none" centered style={!isPaused && styles.instruction}>
+          <LiveText variant="dial" color="onHero">
+            {t(`sos.breathe.${instruction}.title`)}
+          </LiveText>
+          <Text variant="columnLabel" color="onHeroVariant">
+            {t(`sos.breathe.${instruction}.detail`)}
+          </Text>
+          {!isPaused && (
+            <Text aria-hidden variant="figure" color="onHero">
+              {phaseRemainingSeconds}
+            </Text>
+          )}
+        </Column>
+      </BreathingCircle>
+      <Row spread style={styles.controls}>
+        <Text variant="columnLabel" color="onSurfaceVariant" testID="breath-count">
+          {t("sos.breathe.cycles", { count: completedCycleCount })}
         </Text>
-      </Column>
-      <Row centered wrap>
-        <Badge icon="wind" label={t("sos.breathe.cycles", { count: completedCycleCount })} />
-        {showsCountdown && (
-          <Badge
-            icon="timer"
-            tone="info"
-            label={t("sos.breathe.remaining", { time: formatCountdown(Math.max(0, targetSeconds - elapsedSeconds)) })}
-          />
-        )}
         <IconButton
           round
           icon={isPaused ? "play" : "pause"}
@@ -61,8 +88,15 @@ export function BreathingGuide({ targetSeconds, onTargetReached, showsCountdown 
           onPress={() => setIsPaused(!isPaused)}
         />
       </Row>
+      {showsCountdown && (
+        <Badge
+          icon="timer"
+          tone="info"
+          label={t("sos.breathe.remaining", { time: formatCountdown(Math.max(0, targetSeconds - elapsedSeconds)) })}
+        />
+      )}
       <Text variant="caption" centered>
-        {t("sos.breathe.note")}
+        {t(showsHapticsHint ? "sos.breathe.hapticsHint" : "sos.breathe.note")}
       </Text>
     </Column>
   );

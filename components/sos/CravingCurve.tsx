@@ -1,56 +1,72 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, Row, Text } from "@/components/ui";
+import { View } from "react-native";
+import { Badge, Column, Row, Text, type IconName } from "@/components/ui";
 import { TrendChart, type ChartPoint } from "@/components/ui/TrendChart";
+import { getElapsedSeconds } from "@/domain/cravingEpisode";
 import {
-  CRAVING_PHASES,
-  DELAY_SECONDS,
+  getCravingPhase,
   getCurveHeight,
   getCurvePosition,
+  PEAK_END_SECONDS,
   PEAK_START_SECONDS,
   type CravingPhase,
-} from "@/domain/cravingTimer";
+} from "@/domain/cravingGuidance";
+import { useClock } from "@/hooks/useAppState";
 import { formatCountdown } from "@/i18n/format";
+import type { EpisodeProps } from "./episodeProps";
 
+const CHART_HEIGHT = 60;
 const SEGMENT_COUNT = 60;
 const CURVE = Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => toCurvePoint(index / SEGMENT_COUNT));
-const PEAK_BAND: [number, number] = [getCurvePosition(PEAK_START_SECONDS), getCurvePosition(DELAY_SECONDS)];
-const PHASE_BOUNDS = [0, ...PEAK_BAND, 1];
+const PEAK_BAND: [number, number] = [getCurvePosition(PEAK_START_SECONDS), getCurvePosition(PEAK_END_SECONDS)];
+const PHASE_ICONS: Record<CravingPhase, IconName> = { rising: "trendingUp", peak: "mountain", easing: "trendingDown" };
 
 function toCurvePoint(position: number): ChartPoint {
   return [position, getCurveHeight(position)];
 }
 
-const PhaseAxis = memo(function PhaseAxis({ currentPhase }: { currentPhase?: CravingPhase }): ReactNode {
-  const { t } = useTranslation();
+function ElapsedTime({ episode }: EpisodeProps): ReactNode {
   return (
-    <Row gap="none" alignTop>
-      {CRAVING_PHASES.map((phase, index) => (
-        <Column key={phase} gap="none" centered style={{ flex: PHASE_BOUNDS[index + 1] - PHASE_BOUNDS[index] }}>
-          <Text variant="columnLabel" color={phase === currentPhase ? "primary" : "onSurface"}>
-            {t(`sos.delay.axis.${phase}.title`)}
-          </Text>
-          <Text variant="columnLabel" color="onSurfaceVariant">
-            {t(`sos.delay.axis.${phase}.range`)}
-          </Text>
-        </Column>
-      ))}
-    </Row>
+    <Text variant="subheading" role="timer" testID="craving-elapsed">
+      {formatCountdown(useClock((nowMs) => getElapsedSeconds(episode, nowMs)))}
+    </Text>
   );
-});
+}
 
-export function CravingCurve({ elapsedSeconds, phase }: { elapsedSeconds: number; phase?: CravingPhase }): ReactNode {
+function CurveChart({ episode }: EpisodeProps): ReactNode {
   const { t } = useTranslation();
-  const position = getCurvePosition(elapsedSeconds);
+  const position = useClock((nowMs) => getCurvePosition(getElapsedSeconds(episode, nowMs)));
+  return (
+    <TrendChart
+      label={t("sos.curve.label")}
+      height={CHART_HEIGHT}
+      past={[...CURVE.filter(([x]) => x < position), toCurvePoint(position)]}
+      future={CURVE}
+      band={PEAK_BAND}
+    />
+  );
+}
+
+/** The phase, the episode's clock, the position on the curve and the rule of thumb. */
+export function CravingCurve({ episode }: EpisodeProps): ReactNode {
+  const { t } = useTranslation();
+  const phase = useClock((nowMs) => getCravingPhase(getElapsedSeconds(episode, nowMs)));
   return (
     <Column gap="none">
-      <TrendChart
-        label={t("sos.delay.curve", { time: formatCountdown(elapsedSeconds) })}
-        past={[...CURVE.filter(([x]) => x < position), toCurvePoint(position)]}
-        future={CURVE}
-        band={PEAK_BAND}
-      />
-      <PhaseAxis currentPhase={phase} />
+      <Row spread wrap>
+        <View testID="craving-phase">
+          <Badge icon={PHASE_ICONS[phase]} label={t(`sos.curve.phase.${phase}`)} />
+        </View>
+        <Row gap="xs">
+          <ElapsedTime episode={episode} />
+          <Text variant="caption">{t("sos.curve.elapsed")}</Text>
+        </Row>
+      </Row>
+      <CurveChart episode={episode} />
+      <Text variant="caption" centered>
+        {t("sos.curve.ruleOfThumb")}
+      </Text>
     </Column>
   );
 }

@@ -1,80 +1,57 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Button, Card, Column, LiveText, Notice, Row, Text } from "@/components/ui";
+import { Badge, Button, Column, RingProgress, Text } from "@/components/ui";
+import { isCheckDue } from "@/domain/cravingEpisode";
 import { DELAY_SECONDS } from "@/domain/cravingTimer";
-import { useAction } from "@/hooks/useAction";
-import { useAppState } from "@/hooks/useAppState";
-import { useDelayProgress, useTimerStatus } from "@/hooks/useDelayProgress";
+import { useAppContext, useClock } from "@/hooks/useAppState";
+import { useRemainingSeconds, useTimerStatus } from "@/hooks/useDelayProgress";
 import { formatCountdown } from "@/i18n/format";
-import { openExactAlarmSettings } from "@/store/notificationAccess";
-import { CravingCurve } from "./CravingCurve";
-import { KeepAwake } from "./KeepAwake";
-import { PhaseBadge } from "./PhaseBadge";
+import { startDelayTimer } from "@/store/episodeActions";
+import { CIRCLE_DIAMETER } from "./BreathingCircle";
+import { Countdown } from "./Countdown";
+import type { EpisodeProps } from "./episodeProps";
 
-/** The only part of the Delay tab that renders on a tick. */
-function Countdown(): ReactNode {
+/** Screen readers skip the children of a progress bar, so its label repeats the time. */
+function TimerRing({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const progress = useDelayProgress();
-  let guidance: string = t("sos.delay.intro");
-  if (progress?.remainingSeconds === 0) {
-    guidance = t("sos.delay.endedTitle");
-  } else if (progress) {
-    const steps = t(`sos.delay.${progress.round === 1 ? "first" : "further"}RoundGuidance`, { returnObjects: true });
-    guidance = steps[progress.guidanceIndex];
-  }
+  const remainingSeconds = useRemainingSeconds() ?? DELAY_SECONDS;
   return (
-    <>
-      <Column gap="xs" centered>
-        <Text variant="hero" role="timer" testID="delay-remaining">
-          {formatCountdown(progress?.remainingSeconds ?? DELAY_SECONDS)}
+    <RingProgress
+      size={CIRCLE_DIAMETER}
+      percent={Math.floor(100 * (1 - remainingSeconds / DELAY_SECONDS))}
+      label={t("sos.delay.label", { time: formatCountdown(remainingSeconds) })}
+    >
+      {children}
+    </RingProgress>
+  );
+}
+
+export function DelayPanel({ episode }: EpisodeProps): ReactNode {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const status = useTimerStatus();
+  // From 5:00 the footer holds the answers to "How is it now?" in place of the start button.
+  const hasStartButton = useClock((nowMs) => status === "idle" && isCheckDue(episode, nowMs));
+  const { timerRound, isWalking } = episode;
+  return (
+    <Column gap="sm" centered>
+      <TimerRing>
+        {status !== "idle" && timerRound > 1 && (
+          <Badge icon={isWalking ? "footprints" : "refreshCw"} label={t("sos.delay.round", { round: timerRound })} />
+        )}
+        <Countdown variant="hero" />
+        <Text variant="columnLabel" color="onSurfaceVariant">
+          {t(`sos.delay.status.${status}`)}
         </Text>
-        <Row centered wrap>
-          {progress ? (
-            <PhaseBadge phase={progress.phase} />
-          ) : (
-            <Badge icon="timer" tone="neutral" label={t("sos.delay.ready")} />
-          )}
-          {progress && progress.round > 1 && (
-            <Badge icon="refreshCw" tone="neutral" label={t("sos.delay.round", { round: progress.round })} />
-          )}
-        </Row>
-      </Column>
-      <CravingCurve elapsedSeconds={progress?.totalElapsedSeconds ?? 0} phase={progress?.phase} />
-      <LiveText variant="title" centered testID="delay-guidance">
-        {guidance}
-      </LiveText>
-    </>
-  );
-}
-
-function AlertNotice(): ReactNode {
-  const { t } = useTranslation();
-  const isBlocked = useAppState(
-    (state) => state.hasSchedulingError || state.notificationAccess?.permission !== "granted"
-  );
-  const lacksExactAlarms = useAppState((state) => state.notificationAccess?.lacksExactAlarms);
-  const openSettings = useAction(openExactAlarmSettings, { fallbackError: "linkFailed" });
-  if (isBlocked) return <Notice icon="bellOff" tone="neutral" message={t("sos.delay.notificationsOff")} />;
-  if (!lacksExactAlarms) return null;
-  return (
-    <>
-      <Notice icon="clock" message={openSettings.error ?? t("sos.delay.exactAlarm")} />
-      <Button variant="tonal" label={t("sos.delay.exactAlarmAction")} onPress={openSettings.run} />
-    </>
-  );
-}
-
-export function DelayPanel(): ReactNode {
-  const { t } = useTranslation();
-  const isRunning = useTimerStatus() === "running";
-  return (
-    <Card>
-      <Countdown />
-      <Text variant="caption" centered>
-        {t("sos.delay.ruleOfThumb")}
-      </Text>
-      {isRunning && <KeepAwake />}
-      {isRunning && <AlertNotice />}
-    </Card>
+      </TimerRing>
+      {hasStartButton && (
+        <Button
+          variant="tonal"
+          label={t("sos.delay.start")}
+          testID="delay-start"
+          onPress={() => startDelayTimer(context)}
+        />
+      )}
+    </Column>
   );
 }

@@ -1,66 +1,40 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RecordCard } from "@/components/cravings/RecordCard";
+import { describeCravingTime } from "@/components/cravings/cravingLabels";
+import { buildLogHref } from "@/components/cravings/logHref";
 import { TriggerChips } from "@/components/log/TriggerChips";
-import { Button, Text } from "@/components/ui";
+import { Button, Notice } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { isEpisodeExpired } from "@/domain/cravingEpisode";
 import { playHaptic } from "@/hooks/haptics";
-import { useAction } from "@/hooks/useAction";
-import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { useAppContext, useAppState, useClock, useToday } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
-import { finishEpisode, type CravingDetails } from "@/store/cravingActions";
+import { answerEpisode, setEpisodeDetails } from "@/store/episodeActions";
 import { setFollowUpOpen } from "@/store/overlayActions";
+import type { CravingEvent } from "@/types/model";
+import type { EpisodeProps } from "./episodeProps";
 import { IntensityScale } from "./IntensityScale";
+import { ResistedCravingSheet } from "./ResistedCravingSheet";
 
-/** Asks "Did you smoke?" after SOS closes, and gives credit for a No. */
-export function FollowUpSheet(): ReactNode {
+interface QuestionSheetProps extends EpisodeProps {
+  onAnswer(smoked: boolean): void;
+  onClosed(): void;
+}
+
+function QuestionSheet({ episode, onAnswer, onClosed }: QuestionSheetProps): ReactNode {
   const { t } = useTranslation();
   const context = useAppContext();
-  const craving = useAppData((data) => data.activeCraving);
+  const today = useToday();
+  const isLate = useClock((nowMs) => isEpisodeExpired(episode, nowMs));
   const isTimerRunning = useTimerStatus() === "running";
-  const finish = useAction(finishEpisode, { repeat: "once" });
-  const [trigger, setTrigger] = useState(craving?.trigger ?? null);
-  const [intensityAfter, setIntensityAfter] = useState(craving?.intensityAfter ?? null);
-  const [step, setStep] = useState<"question" | "credit" | "done">("question");
-  const details: CravingDetails = { trigger, intensityAfter };
-  const closeSheet = (): void => setFollowUpOpen(context, false);
-
-  const answerYes = async (): Promise<void> => {
-    if (!(await finish.run(true, details))) return;
-    closeSheet();
-    router.navigate({ pathname: "/log", params: trigger ? { trigger } : {} });
-  };
-  const answerNo = async (): Promise<void> => {
-    if (!(await finish.run(false, details))) return;
-    playHaptic("success");
-    setStep("credit");
-  };
-  const dismissQuestion = (): void => {
-    void finish.run(null, details);
-    closeSheet();
-  };
-
-  if (step !== "question") {
-    return (
-      <Sheet
-        key="credit"
-        title={t("followUp.creditTitle")}
-        hasCancelButton={false}
-        isDone={step === "done"}
-        onClosed={closeSheet}
-        actions={<Button grow label={t("common.done")} onPress={() => setStep("done")} />}
-      >
-        <Text>{t("followUp.creditBody")}</Text>
-        <RecordCard onOpen={closeSheet} />
-      </Sheet>
-    );
-  }
+  const { event } = episode;
+  const openSos = (): void => router.navigate("/sos");
 
   const answers = (
     <>
-      <Button grow variant="secondary" label={t("followUp.yes")} onPress={answerYes} />
-      <Button grow label={t("followUp.no")} onPress={answerNo} />
+      <Button grow variant="secondary" label={t("followUp.yes")} onPress={() => onAnswer(true)} />
+      <Button grow label={t("followUp.no")} onPress={() => onAnswer(false)} />
     </>
   );
   return (
@@ -68,20 +42,51 @@ export function FollowUpSheet(): ReactNode {
       title={t("followUp.title")}
       subtitle={t("followUp.subtitle")}
       hasCancelButton={false}
-      error={finish.error}
-      onClosed={dismissQuestion}
+      onClosed={onClosed}
       actions={answers}
     >
-      {isTimerRunning && (
-        <Button
-          variant="tonal"
-          icon="timer"
-          label={t("followUp.backToTimer")}
-          onPress={() => router.navigate("/sos")}
+      {isLate && (
+        <>
+          <Notice icon="clock" message={t("followUp.lateQuestion", { time: describeCravingTime(event, today) })} />
+          <Button variant="sos" icon="lifeBuoy" label={t("followUp.newCraving")} onPress={openSos} />
+        </>
+      )}
+      {isTimerRunning && <Button variant="tonal" icon="timer" label={t("followUp.backToTimer")} onPress={openSos} />}
+      <TriggerChips
+        label={t("sos.trigger")}
+        value={event.trigger}
+        onChange={(trigger) => setEpisodeDetails(context, { trigger })}
+      />
+      {!isLate && (
+        <IntensityScale
+          label={t("sos.intensity.after")}
+          value={event.intensityAfter}
+          onChange={(intensityAfter) => setEpisodeDetails(context, { intensityAfter })}
         />
       )}
-      <TriggerChips label={t("sos.trigger")} value={trigger} onChange={setTrigger} />
-      <IntensityScale label={t("sos.intensity.after")} value={intensityAfter} onChange={setIntensityAfter} />
     </Sheet>
   );
+}
+
+/** Asks "Did you smoke?" about the episode. Yes leads to the Log sheet, and No to `ResistedCravingSheet`. */
+export function FollowUpSheet(): ReactNode {
+  const context = useAppContext();
+  const episode = useAppState((state) => state.craving.episode);
+  const [resistedEvent, setResistedEvent] = useState<CravingEvent | null>(null);
+  const closeSheet = (): void => setFollowUpOpen(context, false);
+
+  const submitAnswer = async (smoked: boolean): Promise<void> => {
+    const event = await answerEpisode(context, smoked);
+    if (!event) return;
+    if (smoked) {
+      closeSheet();
+      router.navigate(buildLogHref(event, { logId: event.logId, isLate: event.endedAt === null }));
+    } else {
+      playHaptic("success");
+      setResistedEvent(event);
+    }
+  };
+
+  if (resistedEvent) return <ResistedCravingSheet event={resistedEvent} onClosed={closeSheet} />;
+  return episode && <QuestionSheet episode={episode} onAnswer={submitAnswer} onClosed={closeSheet} />;
 }

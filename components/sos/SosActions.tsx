@@ -1,46 +1,66 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ErrorMessage, Row } from "@/components/ui";
-import { goBack } from "@/hooks/navigation";
-import { useAction } from "@/hooks/useAction";
+import { Button, LiveText, Row } from "@/components/ui";
+import { isCheckDue } from "@/domain/cravingEpisode";
+import { useAppContext, useClock } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
-import { startDelayTimer, stopDelayTimer } from "@/store/cravingActions";
-import { StillStrongDialog } from "./StillStrongDialog";
+import { recordStillStrong, startDelayTimer, stopDelayTimer } from "@/store/episodeActions";
+import type { EpisodeProps } from "./episodeProps";
+import { NextRoundDialog } from "./NextRoundDialog";
+import { SaveErrorNotice } from "./SaveErrorNotice";
 
-export function SosActions({ onTimerStart }: { onTimerStart(): void }): ReactNode {
+interface SosActionsProps extends EpisodeProps {
+  onTimerStart(): void;
+  onClose(): void;
+}
+
+export function SosActions({ episode, onTimerStart, onClose }: SosActionsProps): ReactNode {
   const { t } = useTranslation();
-  const status = useTimerStatus();
-  const start = useAction(startDelayTimer);
-  const stop = useAction(stopDelayTimer);
-  const finish = useAction(stopDelayTimer, { repeat: "once" });
-  const [isStillStrong, setIsStillStrong] = useState(false);
+  const context = useAppContext();
+  const isTimerRunning = useTimerStatus() === "running";
+  const isAsking = useClock((nowMs) => isCheckDue(episode, nowMs));
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  const startTimer = (): void => {
-    setIsStillStrong(false);
+  const startRound = (isWalking = false): void => {
+    setIsDialogOpen(false);
+    startDelayTimer(context, isWalking);
     onTimerStart();
-    void start.run();
   };
-  const finishCraving = async (): Promise<void> => {
-    if (status === "idle" || (await finish.run())) goBack();
+  const answerStillStrong = (): void => {
+    recordStillStrong(context);
+    setIsDialogOpen(true);
+  };
+  const finishEpisode = (): void => {
+    stopDelayTimer(context);
+    onClose();
   };
 
   return (
     <>
-      <ErrorMessage message={start.error ?? stop.error ?? finish.error} />
+      <SaveErrorNotice />
+      {isAsking && (
+        <LiveText variant="heading" centered>
+          {t("sos.check.question")}
+        </LiveText>
+      )}
       <Row wrap>
-        {status === "idle" && <Button grow label={t("sos.delay.start")} testID="delay-start" onPress={startTimer} />}
-        {status === "running" && <Button grow variant="secondary" label={t("sos.delay.stop")} onPress={stop.run} />}
-        {status === "ended" && (
-          <Button grow variant="secondary" label={t("sos.delay.stillStrong")} onPress={() => setIsStillStrong(true)} />
+        {isAsking ? (
+          <Button grow variant="secondary" label={t("sos.check.stillStrong")} onPress={answerStillStrong} />
+        ) : isTimerRunning ? (
+          <Button grow variant="secondary" label={t("sos.delay.stop")} onPress={() => stopDelayTimer(context)} />
+        ) : (
+          <Button grow label={t("sos.delay.start")} testID="delay-start" onPress={startRound} />
         )}
         <Button
           grow
-          variant={status === "idle" ? "secondary" : "primary"}
-          label={t(status === "ended" ? "sos.delay.eased" : "sos.passed")}
-          onPress={finishCraving}
+          variant={isAsking || isTimerRunning ? "primary" : "secondary"}
+          label={t(isAsking ? "sos.check.eased" : "sos.passed")}
+          onPress={finishEpisode}
         />
       </Row>
-      {isStillStrong && <StillStrongDialog onStartRound={startTimer} onClose={() => setIsStillStrong(false)} />}
+      {isDialogOpen && (
+        <NextRoundDialog episode={episode} onStartRound={startRound} onClose={() => setIsDialogOpen(false)} />
+      )}
     </>
   );
 }

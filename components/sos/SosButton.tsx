@@ -2,14 +2,17 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
-import { useDelayProgress, useHasActiveTimer } from "@/hooks/useDelayProgress";
+import { isEpisodeExpired } from "@/domain/cravingEpisode";
+import { useAppState, useClock } from "@/hooks/useAppState";
+import { useRemainingSeconds } from "@/hooks/useDelayProgress";
 import { formatCountdown } from "@/i18n/format";
 
-/** Opens SOS, and leads back to the Delay timer while one is active. */
-export function SosButton(): ReactNode {
+/** Opens SOS, and shows the Delay timer until its episode expires. */
+export function SosButton({ testID = "sos-open" }: { testID?: string }): ReactNode {
   const { t } = useTranslation();
-  const hasTimer = useHasActiveTimer();
-  const remainingSeconds = useDelayProgress()?.remainingSeconds;
+  const timedEpisode = useAppState(({ craving }) => (craving.episode?.timerEndsAt ? craving.episode : null));
+  const hasTimer = useClock((nowMs) => timedEpisode !== null && !isEpisodeExpired(timedEpisode, nowMs));
+  const remainingSeconds = useRemainingSeconds();
   const timerLabel = remainingSeconds
     ? t("sos.resume", { time: formatCountdown(remainingSeconds) })
     : t("sos.resumeEnded");
@@ -18,7 +21,7 @@ export function SosButton(): ReactNode {
       variant="sos"
       icon={hasTimer ? "timer" : "lifeBuoy"}
       label={hasTimer ? timerLabel : t("sos.title")}
-      testID="sos-open"
+      testID={testID}
       onPress={() => router.navigate("/sos")}
     />
   );

@@ -1,76 +1,77 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PanResponder, StyleSheet } from "react-native";
-import {
-  Card,
-  Column,
-  ErrorMessage,
-  IconButton,
-  ScreenFrame,
-  ScreenScroll,
-  SegmentedControl,
-  type IconName,
-} from "@/components/ui";
+import { PanResponder, StyleSheet, View, type ScrollView } from "react-native";
+import { HistoryLink } from "@/components/cravings/HistoryLink";
+import { Column, Icon, IconButton, Row, ScreenFrame, ScreenScroll, SegmentedControl } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
-import { BREATH_CYCLE_SECONDS } from "@/domain/breathing";
-import { goBack } from "@/hooks/navigation";
-import { useAction } from "@/hooks/useAction";
-import { useAppContext } from "@/hooks/useAppState";
-import { useHasActiveTimer } from "@/hooks/useDelayProgress";
-import { openEpisode, recordToolUse } from "@/store/cravingActions";
-import { setFollowUpOpen } from "@/store/overlayActions";
+import { useAppContext, useAppState } from "@/hooks/useAppState";
+import { useEpisode } from "@/hooks/useEpisode";
+import { recordToolUse } from "@/store/episodeActions";
 import { CRAVING_TOOLS, type CravingTool } from "@/types/model";
-import { BreathingGuide } from "./BreathingGuide";
-import { DelayPanel } from "./DelayPanel";
+import { Countdown } from "./Countdown";
+import { CravingCurve } from "./CravingCurve";
+import { EpisodeDetailsRow } from "./EpisodeDetailsRow";
+import type { EpisodeProps } from "./episodeProps";
+import { HapticCues } from "./HapticCues";
+import { HelpfulTipsCard } from "./HelpfulTipsCard";
+import { MotivationCard } from "./MotivationCard";
+import { NotificationNotice } from "./NotificationNotice";
 import { SosActions } from "./SosActions";
-import { SupportCards } from "./SupportCards";
-import { TimerCues } from "./TimerCues";
-import { TimerStrip } from "./TimerStrip";
-import { TipPanel } from "./TipPanel";
+import { TOOL_ICONS } from "./toolIcons";
+import { ToolPanel } from "./ToolPanel";
 
-const TOOL_ICONS: Record<CravingTool, IconName> = { breathe: "wind", delay: "timer", tip: "lightbulb" };
 const SWIPE_DISTANCE = 60;
 
-const swipeDownToClose = PanResponder.create({
-  onStartShouldSetPanResponder: () => true,
-  onPanResponderTerminationRequest: () => false,
-  onPanResponderRelease: (_event, { dy }) => dy > SWIPE_DISTANCE && goBack(),
-});
+const styles = StyleSheet.create({ toolbar: { paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs } });
 
-const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: Spacing.lg, paddingTop: Spacing.sm, paddingBottom: Spacing.xs },
-});
+interface SosScreenProps {
+  onClose(): void;
+}
 
-export function SosScreen(): ReactNode {
+function EpisodeView({ episode, onClose }: EpisodeProps & SosScreenProps): ReactNode {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { run: openCraving, error: openError } = useAction(openEpisode, { tracksPending: false });
-  const recordTool = useAction(recordToolUse, { repeat: "queue" });
-  const hasTimer = useHasActiveTimer();
+  const hasProfile = useAppState((state) => state.data !== null);
+  const hasTimer = episode.timerEndsAt !== null;
   const [tool, setTool] = useState<CravingTool>(hasTimer ? "delay" : "breathe");
-
-  // Asking on unmount covers the close button, swipes, and the back action of every platform.
-  useEffect(() => {
-    setFollowUpOpen(context, false);
-    void openCraving();
-    return () => setFollowUpOpen(context, true);
-  }, [context, openCraving]);
+  const scrollView = useRef<ScrollView>(null);
+  const swipeResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderRelease: (_event, { dy }) => dy > SWIPE_DISTANCE && onClose(),
+      }),
+    [onClose]
+  );
 
   const selectTool = (nextTool: CravingTool): void => {
     setTool(nextTool);
-    if (nextTool === "tip") void recordTool.run(nextTool);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (nextTool === "tip") recordToolUse(context, nextTool);
   };
-  const showDelay = (): void => setTool("delay");
+
+  const headerAction = (
+    <Row gap="md">
+      {hasTimer && tool !== "delay" && (
+        <Row gap="xs">
+          <Icon name="timer" size={18} color="primary" />
+          <Countdown variant="subheading" />
+        </Row>
+      )}
+      <IconButton round icon="x" label={t("common.close")} testID="sos-close" onPress={onClose} />
+    </Row>
+  );
 
   return (
     <ScreenFrame
       title={t("sos.title")}
-      headerAction={<IconButton round icon="x" label={t("common.close")} testID="sos-close" onPress={goBack} />}
-      headerGestures={swipeDownToClose.panHandlers}
-      footer={<SosActions onTimerStart={showDelay} />}
+      headerAction={headerAction}
+      headerGestures={swipeResponder.panHandlers}
+      footer={<SosActions episode={episode} onTimerStart={() => selectTool("delay")} onClose={onClose} />}
     >
-      <TimerCues onEnd={showDelay} />
-      <Column gap="sm" style={styles.toolbar}>
+      <HapticCues episode={episode} />
+      <View style={styles.toolbar}>
         <SegmentedControl
           asTabs
           label={t("sos.toolsLabel")}
@@ -83,19 +84,24 @@ export function SosScreen(): ReactNode {
           value={tool}
           onSelect={selectTool}
         />
-        {tool !== "delay" && <TimerStrip />}
-      </Column>
-      <ScreenScroll key={tool}>
-        {tool === "breathe" && (
-          <Card>
-            <BreathingGuide targetSeconds={BREATH_CYCLE_SECONDS} onTargetReached={() => recordTool.run("breathe")} />
-          </Card>
-        )}
-        {tool === "delay" && <DelayPanel />}
-        {tool === "tip" && <TipPanel />}
-        <ErrorMessage message={openError ?? recordTool.error} />
-        <SupportCards />
+      </View>
+      <ScreenScroll ref={scrollView}>
+        <Column gap="sm">
+          <CravingCurve episode={episode} />
+          <ToolPanel episode={episode} tool={tool} />
+          {hasProfile && <MotivationCard trigger={episode.event.trigger} />}
+          <EpisodeDetailsRow episode={episode} />
+          {tool === "delay" && <NotificationNotice />}
+          {tool === "tip" && hasProfile && <HelpfulTipsCard />}
+          {hasProfile && <HistoryLink />}
+        </Column>
       </ScreenScroll>
     </ScreenFrame>
   );
+}
+
+/** Craving SOS. It needs no navigator, profile or database, and omits the parts that do when they are missing. */
+export function SosScreen({ onClose }: SosScreenProps): ReactNode {
+  const episode = useEpisode(onClose);
+  return episode && <EpisodeView key={episode.event.id} episode={episode} onClose={onClose} />;
 }

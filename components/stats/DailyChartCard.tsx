@@ -1,35 +1,37 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { describeDayCount } from "@/components/day/dayLabels";
 import { Button, Card, Row, SegmentedControl, Text } from "@/components/ui";
-import { getDayTarget } from "@/domain/dayStatus";
-import { listRecentDays } from "@/domain/stats";
+import { countGapDays, GAP_KINDS, getGapKind, listRecentDays } from "@/domain/stats";
 import { useAppData } from "@/hooks/useAppState";
 import { formatDate } from "@/i18n/format";
 import { DailyBars } from "./DailyBars";
+import { describeCountOrGap, GAP_SYMBOLS } from "./gapLabels";
 
 const DAY_COUNTS = [7, 30];
 
 export function DailyChartCard(): ReactNode {
   const { t } = useTranslation();
-  const { history, summary } = useAppData((data) => data);
+  const history = useAppData((data) => data.history);
+  const summary = useAppData((data) => data.summary);
   const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);
   const [showsValues, setShowsValues] = useState(false);
   const days = listRecentDays(history, summary, dayCount);
   const latestTarget = days
-    .map(getDayTarget)
+    .map((day) => day.target)
     .filter((target) => target !== null)
     .at(-1);
-  const description = t("stats.dailySummary", {
-    cigarettes: t("common.cigarettes", { count: days.reduce((sum, day) => sum + day.count, 0) }),
-    dayCount,
-    max: Math.max(...days.map((day) => day.count)),
+  const gapKinds = GAP_KINDS.filter((kind) => countGapDays(days, kind) > 0);
+  const counts = days.filter((day) => !getGapKind(day)).map((day) => day.count);
+  const description = t(gapKinds.length > 0 ? "stats.partialSummary" : "stats.dailySummary", {
+    cigarettes: t("common.cigarettes", { count: counts.reduce((sum, count) => sum + count, 0) }),
+    count: counts.length,
+    max: Math.max(...counts),
   });
   const isWeek = dayCount === DAY_COUNTS[0];
 
   return (
     <Card>
-      <Text variant="title" headingLevel={2}>
+      <Text variant="subheading" headingLevel={2}>
         {t("stats.perDay")}
       </Text>
       <SegmentedControl
@@ -39,6 +41,16 @@ export function DailyChartCard(): ReactNode {
         onSelect={setDayCount}
       />
       <DailyBars days={days} labelsEachBar={isWeek} />
+      {gapKinds.length > 0 && (
+        <Row gap="lg" wrap>
+          {gapKinds.map((kind) => (
+            <Row key={kind} gap="xs">
+              <Text variant="label">{GAP_SYMBOLS[kind]}</Text>
+              <Text variant="caption">{t(`day.status.${kind}`)}</Text>
+            </Row>
+          ))}
+        </Row>
+      )}
       <Text variant="caption">
         {description}
         {latestTarget !== undefined && ` ${t("stats.targetLegend", { target: latestTarget })}`}
@@ -56,7 +68,7 @@ export function DailyChartCard(): ReactNode {
         [...days].reverse().map((day) => (
           <Row key={day.date} accessible spread wrap>
             <Text color="onSurfaceVariant">{formatDate(day.date, "short")}</Text>
-            <Text>{describeDayCount(day)}</Text>
+            <Text>{describeCountOrGap(day)}</Text>
           </Row>
         ))}
     </Card>

@@ -17,7 +17,7 @@ export function TriggerRanking({ title, caption, counts, rowTestID }: TriggerRan
   return (
     <Card>
       <Column gap="none">
-        <Text variant="title" headingLevel={2}>
+        <Text variant="subheading" headingLevel={2}>
           {title}
         </Text>
         <Text variant="caption">{caption}</Text>

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   badge: { borderRadius: Radius.card, paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs, maxWidth: "100%" },
 });
 
-export function Badge({ label, icon, tone = "primary" }: BadgeProps): ReactNode {
+export function Badge({ label, icon, tone = "primary" }: Omit<BadgeProps, "label"> & { label: ReactNode }): ReactNode {
   const { foreground, background } = TONES[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>

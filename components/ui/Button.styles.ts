@@ -9,7 +9,11 @@ export const useStyles = createStylesHook((colors) => ({
   primary: { backgroundColor: colors.primary },
   tonal: { backgroundColor: colors.primaryContainer },
   secondary: { backgroundColor: colors.surfaceVariant, borderWidth: 1, borderColor: colors.outline },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
   plain: {},
+  ghost: {},
   destructive: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.error },
   sos: { backgroundColor: colors.sos, borderRadius: Radius.pill, minHeight: Size.listRow, boxShadow: Shadow.floating },
+  hero: { backgroundColor: colors.onHero },
+  heroTonal: { backgroundColor: colors.heroControl },
 }));

@@ -10,9 +10,13 @@ const FOREGROUNDS = {
   primary: "onPrimary",
   tonal: "primary",
   secondary: "onSurface",
+  outlined: "onSurface",
   plain: "primary",
+  ghost: "onSurfaceVariant",
   destructive: "error",
   sos: "onSos",
+  hero: "heroEnd",
+  heroTonal: "onHero",
 } as const satisfies Record<string, ColorToken>;
 
 interface ButtonProps extends Omit<TouchableProps, "style" | "children"> {

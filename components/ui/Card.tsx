@@ -1,7 +1,17 @@
 import type { ReactNode } from "react";
-import { Radius, Shadow, Spacing } from "@/constants/layout";
-import { createStylesHook } from "@/hooks/useTheme";
+import { Radius, Spacing } from "@/constants/layout";
+import { createStylesHook, useTheme } from "@/hooks/useTheme";
 import { Column, type FlexProps } from "./Flex";
+import { TONES, type Tone } from "./tones";
+
+interface CardProps extends FlexProps {
+  /** The card holds `ListRow`s, which have their own vertical padding. */
+  list?: boolean;
+  /** Tints the card, for a question or a note. */
+  tone?: Tone;
+  /** Draws the border in the primary color. */
+  highlighted?: boolean;
+}
 
 const useStyles = createStylesHook((colors) => ({
   card: {
@@ -9,14 +19,22 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
     borderWidth: 1,
     borderRadius: Radius.card,
-    boxShadow: Shadow.card,
     padding: Spacing.lg,
   },
+  tinted: { borderWidth: 0, paddingVertical: Spacing.md },
+  highlighted: { borderColor: colors.primary, borderWidth: 2, padding: Spacing.lg - 1 },
   list: { paddingVertical: Spacing.xs },
 }));
 
-/** With `list`, the card holds `ListRow`s, which bring their own vertical padding. */
-export function Card({ list, style, ...props }: FlexProps & { list?: boolean }): ReactNode {
+export function Card({ list, tone, highlighted, style, ...props }: CardProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
-  return <Column gap={list ? "none" : "md"} style={[styles.card, list && styles.list, style]} {...props} />;
+  const tint = tone && [styles.tinted, { backgroundColor: colors[TONES[tone].background] }];
+  return (
+    <Column
+      gap={list ? "none" : "md"}
+      style={[styles.card, tint, highlighted && styles.highlighted, list && styles.list, style]}
+      {...props}
+    />
+  );
 }

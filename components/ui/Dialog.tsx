@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import type { ActionState } from "@/hooks/useAction";
 import { Button } from "./Button";
 import { ErrorMessage } from "./ErrorMessage";
 import { Column, Row } from "./Flex";
+import { ModalLayer } from "./ModalLayer";
 import { useStyles } from "./Overlay.styles";
 import { ScrollArea } from "./ScrollArea";
 import { Text } from "./Text";
@@ -16,7 +17,7 @@ interface DialogProps {
   confirmLabel: string;
   onConfirm(): void;
   cancelLabel?: string;
-  /** Omit it for a dialog that only informs. */
+  /** Also called when a link arrives. Omit it for a dialog that only informs; `onConfirm` then dismisses it. */
   onCancel?: () => void;
   isDestructive?: boolean;
   /** The action that `onConfirm` runs. The dialog cannot be dismissed while it is pending. */
@@ -42,10 +43,11 @@ export function Dialog({
     if (!isBusy) (onCancel ?? onConfirm)();
   };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissDialog}>
+    <ModalLayer label={title} onRequestClose={dismissDialog}>
       <View style={styles.scrim} />
       <View style={[styles.column, styles.dialogPosition]}>
-        <View style={styles.dialog}>
+        {/* The key takes the focus off the buttons of one step, so that a repeated key cannot answer the next. */}
+        <View key={title} style={styles.dialog}>
           <ScrollArea contentContainerStyle={styles.dialogContent}>
             <Text variant="heading" headingLevel={2}>
               {title}
@@ -78,7 +80,7 @@ export function Dialog({
           </Column>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { Card } from "./Card";
 import { Column } from "./Flex";
+import type { IconName } from "./icons";
 import { IconTile } from "./IconTile";
 import type { PromptProps } from "./PromptCard";
 import { Text } from "./Text";
 
-export function EmptyState({ icon, tone, title, body, children }: PromptProps): ReactNode {
+export function EmptyState({ icon, tone, title, body, children }: PromptProps & { icon: IconName }): ReactNode {
   return (
     <Card>
       <Column gap="sm" centered>

@@ -27,14 +27,23 @@ const styles = StyleSheet.create({
   rowCentered: { justifyContent: "center" },
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
-  alignTop: { alignItems: "flex-start" },
+  alignStart: { alignItems: "flex-start" },
 });
 
-export function Column({ gap = "md", fill, centered, style, ...props }: FlexProps): ReactNode {
-  return <View style={[gapStyles[gap], fill && styles.fill, centered && styles.columnCentered, style]} {...props} />;
+/** With `alignStart`, each child keeps its own width instead of stretching. */
+export function Column({
+  gap = "md",
+  fill,
+  centered,
+  alignStart,
+  style,
+  ...props
+}: FlexProps & { alignStart?: boolean }): ReactNode {
+  const options = [fill && styles.fill, centered && styles.columnCentered, alignStart && styles.alignStart];
+  return <View style={[gapStyles[gap], options, style]} {...props} />;
 }
 
 export function Row({ gap = "sm", fill, centered, wrap, spread, alignTop, style, ...props }: RowProps): ReactNode {
   const options = [fill && styles.fill, centered && styles.rowCentered, wrap && styles.wrap, spread && styles.spread];
-  return <View style={[styles.row, gapStyles[gap], options, alignTop && styles.alignTop, style]} {...props} />;
+  return <View style={[styles.row, gapStyles[gap], options, alignTop && styles.alignStart, style]} {...props} />;
 }

@@ -1,19 +1,26 @@
-import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Animated, Easing, StyleSheet, View, type ViewProps } from "react-native";
 import { CircularProgress } from "react-native-circular-progress";
-import { Radius, Spacing } from "@/constants/layout";
-import { createStylesHook, useTheme } from "@/hooks/useTheme";
+import { DurationMs, Radius, Spacing } from "@/constants/layout";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useTheme } from "@/hooks/useTheme";
 
 interface ProgressProps {
   /** From 0 to 100. */
   percent: number;
   label: string;
+  /** Uses the colors for the hero gradient. */
+  onHero?: boolean;
 }
 
-const useStyles = createStylesHook((colors) => ({
-  track: { height: Spacing.sm, borderRadius: Radius.pill, backgroundColor: colors.outline, overflow: "hidden" },
-  fill: { height: "100%", borderRadius: Radius.pill, backgroundColor: colors.primary },
-}));
+const MAX_RING_WIDTH = 8;
+
+const AnimatedRing = Animated.createAnimatedComponent(CircularProgress);
+
+const styles = StyleSheet.create({
+  track: { height: Spacing.sm, borderRadius: Radius.pill, overflow: "hidden" },
+  fill: { height: "100%", borderRadius: Radius.pill },
+});
 
 function getAccessibilityProps({ percent, label }: ProgressProps): ViewProps {
   return {
@@ -26,11 +33,37 @@ function getAccessibilityProps({ percent, label }: ProgressProps): ViewProps {
   };
 }
 
+/** Starts at `percent` and animates to each later value, or jumps to it under reduced motion. */
+function useAnimatedPercent(percent: number): Animated.Value {
+  const isMotionReduced = useReducedMotion();
+  const [animatedPercent] = useState(() => new Animated.Value(percent));
+  const targetPercent = useRef(percent);
+  useEffect(() => {
+    if (targetPercent.current === percent) return;
+    targetPercent.current = percent;
+    Animated.timing(animatedPercent, {
+      toValue: percent,
+      duration: isMotionReduced ? 0 : DurationMs.progress,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    }).start();
+  }, [animatedPercent, isMotionReduced, percent]);
+  return animatedPercent;
+}
+
+function useProgressColors({ onHero }: ProgressProps): { trackColor: string; fillColor: string } {
+  const { colors } = useTheme();
+  return onHero
+    ? { trackColor: colors.heroTrack, fillColor: colors.onHero }
+    : { trackColor: colors.outline, fillColor: colors.primary };
+}
+
 export function LinearProgress(props: ProgressProps): ReactNode {
-  const styles = useStyles();
+  const { trackColor, fillColor } = useProgressColors(props);
+  const width = useAnimatedPercent(props.percent).interpolate({ inputRange: [0, 100], outputRange: ["0%", "100%"] });
   return (
-    <View style={styles.track} {...getAccessibilityProps(props)}>
-      <View style={[styles.fill, { width: `${props.percent}%` }]} />
+    <View style={[styles.track, { backgroundColor: trackColor }]} {...getAccessibilityProps(props)}>
+      <Animated.View style={[styles.fill, { width, backgroundColor: fillColor }]} />
     </View>
   );
 }
@@ -40,20 +73,20 @@ export function RingProgress({
   children,
   ...props
 }: ProgressProps & { size: number; children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { trackColor, fillColor } = useProgressColors(props);
   return (
     <View {...getAccessibilityProps(props)}>
-      <CircularProgress
+      <AnimatedRing
         size={size}
-        width={size / 10}
-        fill={props.percent}
+        width={Math.min(size / 12, MAX_RING_WIDTH)}
+        fill={useAnimatedPercent(props.percent)}
         rotation={0}
         lineCap="round"
-        tintColor={colors.primary}
-        backgroundColor={colors.outline}
+        tintColor={fillColor}
+        backgroundColor={trackColor}
       >
         {() => <>{children}</>}
-      </CircularProgress>
+      </AnimatedRing>
     </View>
   );
 }

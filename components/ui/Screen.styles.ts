@@ -5,10 +5,10 @@ export const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 220 },
   header: {
-    minHeight: 68,
+    minHeight: 56,
     alignContent: "center",
     paddingHorizontal: Spacing.lg,
-    paddingTop: Spacing.lg,
+    paddingTop: Spacing.sm,
     paddingBottom: Spacing.xs,
   },
   title: { flexShrink: 1 },

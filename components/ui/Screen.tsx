@@ -1,14 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, View, type FlatListProps, type GestureResponderHandlers } from "react-native";
+import { KeyboardAvoidingView, View, type GestureResponderHandlers } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Spacing } from "@/constants/layout";
+import { useIsScreenFocused, useIsSheetOpen } from "@/hooks/useOverlay";
 import { useTheme } from "@/hooks/useTheme";
 import { IconButton } from "./Button";
 import { Column, Row } from "./Flex";
 import { useStyles } from "./Screen.styles";
-import { ScrollArea, VirtualList } from "./ScrollArea";
+import { ScrollArea, VirtualList, type ScrollAreaProps, type VirtualListProps } from "./ScrollArea";
+import { SheetUnderlay } from "./sheet/SheetUnderlay";
 import { Text } from "./Text";
+import { ToastOutlet } from "./ToastOutlet";
 
 export interface ScreenProps {
   title: string;
@@ -21,6 +25,13 @@ export interface ScreenProps {
   /** Below a tab, the tab bar covers the bottom inset. A modal is not the page's main landmark. */
   placement?: "tab" | "modal";
   children: ReactNode;
+}
+
+const TOAST_POSITION = { bottom: Spacing.sm };
+
+function ScreenToast(): ReactNode {
+  const isSheetOpen = useIsSheetOpen();
+  return useIsScreenFocused() && !isSheetOpen && <ToastOutlet position={TOAST_POSITION} />;
 }
 
 /** A screen whose `children` scroll by themselves. */
@@ -37,14 +48,13 @@ export function ScreenFrame({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTab = placement === "tab";
   return (
-    <View
+    <SheetUnderlay
       role={placement === "modal" ? undefined : "main"}
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: placement === "tab" ? 0 : insets.bottom }]}
     >
       <LinearGradient colors={[colors.headerGradient, colors.background]} style={styles.gradient} />
-      <KeyboardAvoidingView behavior="padding" enabled={!isTab} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Row spread wrap style={styles.header} {...headerGestures}>
           <Row gap="md" style={styles.title}>
             {onBack && <IconButton round icon="arrowLeft" label={t("common.back")} onPress={onBack} />}
@@ -54,22 +64,25 @@ export function ScreenFrame({
           </Row>
           {headerAction}
         </Row>
-        {children}
+        <View style={styles.fill}>
+          {children}
+          {placement !== "modal" && <ScreenToast />}
+        </View>
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>
         )}
       </KeyboardAvoidingView>
-    </View>
+    </SheetUnderlay>
   );
 }
 
-export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollArea contentContainerStyle={useStyles().content}>{children}</ScrollArea>;
+export function ScreenScroll(props: ScrollAreaProps): ReactNode {
+  return <ScrollArea contentContainerStyle={useStyles().content} {...props} />;
 }
 
-export function ScreenList<Item>(props: FlatListProps<Item>): ReactNode {
+export function ScreenList<Item>(props: VirtualListProps<Item>): ReactNode {
   return <VirtualList contentContainerStyle={useStyles().listContent} {...props} />;
 }
 

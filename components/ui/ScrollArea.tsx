@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { FlatList, Platform, ScrollView, type FlatListProps, type ScrollViewProps } from "react-native";
 
 const SCROLL_DEFAULTS: ScrollViewProps = {
@@ -7,10 +7,14 @@ const SCROLL_DEFAULTS: ScrollViewProps = {
   tabIndex: Platform.OS === "web" ? 0 : undefined,
 };
 
-export function ScrollArea(props: ScrollViewProps): ReactNode {
+export type ScrollAreaProps = ScrollViewProps & { ref?: Ref<ScrollView> };
+
+export function ScrollArea(props: ScrollAreaProps): ReactNode {
   return <ScrollView {...SCROLL_DEFAULTS} {...props} />;
 }
 
-export function VirtualList<Item>(props: FlatListProps<Item>): ReactNode {
+export type VirtualListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
   return <FlatList {...SCROLL_DEFAULTS} windowSize={5} {...props} />;
 }

@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from "react-native";
 import type { ColorToken } from "@/constants/colors";
-import { TypeScale, type TextVariant } from "@/constants/typeScale";
+import { TypeScale, type TextVariant, type TypeStyle } from "@/constants/typeScale";
 import { createStylesHook } from "@/hooks/useTheme";
 
 const ROOT_FONT_SIZE = 16;
@@ -12,10 +12,10 @@ function toScalableLength(points: number, maxScale: number): number {
 }
 
 export function getVariantStyle(variant: TextVariant): Pick<TextStyle, "fontSize" | "lineHeight" | "fontWeight"> {
-  const { size, lineHeight, weight, maxScale } = TypeScale[variant];
+  const { size, lineHeight, weight, maxScale }: TypeStyle = TypeScale[variant];
   return {
     fontSize: toScalableLength(size, maxScale),
-    lineHeight: toScalableLength(lineHeight, maxScale),
+    lineHeight: lineHeight && toScalableLength(lineHeight, maxScale),
     fontWeight: weight,
   };
 }

@@ -11,6 +11,8 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2;
 }
 
+const SECONDARY_VARIANTS: TextVariant[] = ["label", "detail", "caption"];
+
 export const Text = memo(function Text({
   variant = "body",
   color,
@@ -20,7 +22,7 @@ export const Text = memo(function Text({
   ...props
 }: TextProps): ReactNode {
   const styles = useStyles();
-  const defaultColor = variant === "caption" || variant === "label" ? "onSurfaceVariant" : "onSurface";
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "onSurfaceVariant" : "onSurface";
   return (
     <NativeText
       maxFontSizeMultiplier={TypeScale[variant].maxScale}

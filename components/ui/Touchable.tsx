@@ -1,19 +1,26 @@
 import type { ReactNode } from "react";
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, StyleSheet, type GestureResponderEvent } from "react-native";
 import { Size } from "@/constants/layout";
+import type { SpringPressableProps } from "./press/pressFeedback";
+import { recordPress } from "./press/repeatedTap";
+import { SpringPressable } from "./press/SpringPressable";
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+export interface TouchableProps extends Omit<SpringPressableProps, "onPress"> {
   onPress(): void;
-  style?: StyleProp<ViewStyle>;
+  /** Accepts quick repeated taps, as a stepper must. Other controls ignore the second tap of a double tap. */
+  repeatable?: boolean;
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: Size.touchTarget, minWidth: Size.touchTarget, maxWidth: "100%", justifyContent: "center" },
-  pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });
 
-export function Touchable({ role = "button", onPress, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ role = "button", onPress, repeatable, style, ...props }: TouchableProps): ReactNode {
+  const handlePress = (event: GestureResponderEvent): void => {
+    recordPress(event, repeatable);
+    onPress();
+  };
   // react-native-web activates only the button role with the space key.
   const handleKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== " " || event.repeat || props.disabled) return;
@@ -21,10 +28,10 @@ export function Touchable({ role = "button", onPress, style, ...props }: Touchab
     onPress();
   };
   return (
-    <Pressable
+    <SpringPressable
       role={role}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onPress={handlePress}
+      style={[styles.target, style, props.disabled && styles.disabled]}
       {...(Platform.OS === "web" && role !== "button" && { onKeyDown: handleKeyDown })}
       {...props}
     />

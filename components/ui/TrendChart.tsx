@@ -17,30 +17,36 @@ interface TrendChartProps {
   band?: [start: number, end: number];
   /** Draws a line at y = 1, and a ring where `future` ends. */
   hasTarget?: boolean;
+  /** In units of which the width has 320. */
+  height?: number;
 }
 
 const WIDTH = 320;
-const HEIGHT = 116;
+const DEFAULT_HEIGHT = 116;
 const PADDING = 10;
-const FRAME_STYLE = { aspectRatio: WIDTH / HEIGHT };
 
 const scaleX = (x: number): number => PADDING + x * (WIDTH - 2 * PADDING);
-const scaleY = (y: number): number => HEIGHT - PADDING - y * (HEIGHT - 2 * PADDING);
 
-function formatPoints(points: ChartPoint[]): string {
-  return points.map(([x, y]) => `${scaleX(x).toFixed(1)},${scaleY(y).toFixed(1)}`).join(" ");
-}
-
-export function TrendChart({ label, past, future, band, hasTarget }: TrendChartProps): ReactNode {
+export function TrendChart({
+  label,
+  past,
+  future,
+  band,
+  hasTarget,
+  height = DEFAULT_HEIGHT,
+}: TrendChartProps): ReactNode {
   const { colors } = useTheme();
+  const scaleY = (y: number): number => height - PADDING - y * (height - 2 * PADDING);
+  const formatPoints = (points: ChartPoint[]): string =>
+    points.map(([x, y]) => `${scaleX(x).toFixed(1)},${scaleY(y).toFixed(1)}`).join(" ");
   const [markerX, markerY] = past[past.length - 1];
   const end = future.at(-1);
   return (
-    <View accessible role="img" aria-label={label} style={FRAME_STYLE}>
+    <View accessible role="img" aria-label={label} style={{ aspectRatio: WIDTH / height }}>
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        viewBox={`0 0 ${WIDTH} ${height}`}
         fill="none"
         strokeLinecap="round"
         strokeLinejoin="round"

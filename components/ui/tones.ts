@@ -8,6 +8,8 @@ export const TONES = {
   info: { foreground: "info", background: "infoContainer" },
   error: { foreground: "error", background: "surfaceVariant" },
   solid: { foreground: "onPrimary", background: "primary" },
+  surface: { foreground: "primary", background: "surface" },
+  hero: { foreground: "onHero", background: "heroContainer" },
 } as const satisfies Record<string, { foreground: ColorToken; background: ColorToken }>;
 
 export type Tone = keyof typeof TONES;

@@ -16,6 +16,12 @@ import {
 test.each([
   ...["8,50", "8.50", " 8,5 ", "٨٫٥٠", "۸,۵", "８．５", "08.5\n"].map((text) => [text, "EUR", 8.5]),
   ...["1 200,50", "1.200,50", "1,200.50", "1\u202f200,5", "1’200.50", "١٬٢٠٠٫٥"].map((text) => [text, "EUR", 1200.5]),
+  ...["€8,50", "8,50\u00a0€", "eur 8.50", "€8.50 EUR"].map((text) => [text, "EUR", 8.5]),
+  ...["\u200e8,50", "\u202a8.50\u202c", "\u2066 8,5 €\u2069", "\u061c٨٫٥"].map((text) => [text, "EUR", 8.5]),
+  ...["580円", "¥580", "￥５８０"].map((text) => [text, "JPY", 580]),
+  ["$.50", "USD", 0.5],
+  ["Rs.250", "INR", 250],
+  ["60,00 kr.", "DKK", 60],
   [",5", "EUR", 0.5],
   ["8.", "EUR", 8],
   ["1.000.000", "EUR", 1e6],
@@ -34,7 +40,9 @@ test.each([
     "EUR",
     "numberFormat",
   ]),
+  ...["$8.50", "580円", "€", "€€8", "8€50", "-€8", "€-8"].map((text) => [text, "EUR", "numberFormat"]),
   ["", "EUR", "numberRequired"],
+  ["\u200f", "EUR", "numberRequired"],
   ["2.000", "EUR", "numberAmbiguous"],
   ["0,875", "EUR", "numberTooPrecise"],
   ["0", "EUR", "numberNotPositive"],
@@ -69,7 +77,7 @@ test("text limits count code points after trimming", () => {
   expect(parseNote(" one\r\ntwo ")).toBe("one\ntwo");
   expect(parseNote(" \n")).toBeNull();
   expect(() => parseGoalName(" ")).toThrow("goalNameRequired");
-  expect(() => parseNote("x".repeat(501))).toThrow('textTooLong {"max":500}');
+  expect(() => parseNote("x".repeat(501))).toThrow('textTooLong {"length":501,"max":500}');
   expect(() => parseReflection("Too short".padEnd(30))).toThrow("reflectionTooShort");
 });
 
@@ -97,4 +105,16 @@ test("an amount formatted in any locale parses back", () => {
     );
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 500 });
+});
+
+test.each([
+  ["ar-EG", "EGP"],
+  ["he-IL", "ILS"],
+  ["ja-JP", "JPY"],
+  ["pl-PL", "PLN"],
+  ["pt-BR", "BRL"],
+  ["fr-FR", "USD"],
+  ["en-US", "CAD"],
+])("a price copied from a page in %s parses as %s", (locale, currency) => {
+  expect(parseGoalTarget((12_580).toLocaleString(locale, { style: "currency", currency }), currency)).toBe(12_580);
 });

@@ -4,7 +4,10 @@ import { buildBackup, THREE_DAYS_AFTER_QUIT } from "@/test/builders";
 
 /** Drives the app through its screens, as a user does. */
 export class AppDriver {
-  constructor(public page) {}
+  constructor(public page) {
+    // Playwright starts intercepting file choosers some time after the first listener is added.
+    page.on("filechooser", () => undefined);
+  }
 
   getButton(name) {
     return this.page.getByRole("button", { name, exact: true });
@@ -20,6 +23,21 @@ export class AppDriver {
 
   async clickButton(name) {
     await this.getButton(name).click();
+  }
+
+  /** Taps `locator`, then taps the same point again, whatever lies there by then. */
+  async doubleTap(locator, { intervalMs = 250, position = undefined } = {}) {
+    await locator.click({ position });
+    await this.page.waitForTimeout(intervalMs);
+    await this.repeatTap(intervalMs);
+  }
+
+  /** Taps where the pointer is. The app sees `intervalMs` since the last tap, however long the test has waited. */
+  async repeatTap(intervalMs = 250) {
+    await this.page.evaluate((value) => (window.tapIntervalMs = value), intervalMs);
+    await this.page.mouse.down();
+    await this.page.mouse.up();
+    await this.page.evaluate(() => delete window.tapIntervalMs);
   }
 
   async selectOption(name) {
@@ -40,10 +58,11 @@ export class AppDriver {
   }
 
   /** React Native Web's Modal starts handling Escape when it takes the focus, one frame after it appears. */
-  async dismissWithEscape() {
-    await expect(this.page.locator("[role=dialog]:focus-within")).toHaveCount(1);
+  async dismissWithEscape(title = null) {
+    const overlay = title ? `[aria-modal][aria-label="${title}"]` : "[aria-modal]";
+    await expect(this.page.locator(`${overlay}[role=dialog]:focus-within`)).toHaveCount(1);
     await this.page.keyboard.press("Escape");
-    await this.waitUntilOverlaysClose();
+    await expect(this.page.locator(overlay)).toHaveCount(0);
   }
 
   async waitUntilOverlaysClose() {
@@ -53,7 +72,11 @@ export class AppDriver {
   /** Resolves once the sheet has finished sliding in. */
   async waitUntilSheetOpens() {
     await this.getById("sheet-handle").hover();
-    await expect(this.getById("sheet-footer")).toBeInViewport({ ratio: 0.99 });
+    const getFooterOffset = () =>
+      this.getById("sheet-footer").evaluate((footer) =>
+        Math.abs(window.innerHeight - footer.getBoundingClientRect().bottom)
+      );
+    await expect.poll(getFooterOffset).toBeLessThan(1.5);
   }
 
   async expectText(text) {
@@ -98,8 +121,8 @@ export class AppDriver {
   async restoreBackup(contents) {
     await this.chooseBackupFile(contents);
     await this.confirmDialog();
-    await expect(this.getById("streak-days")).toBeVisible({ timeout: 60_000 });
-    await this.waitUntilOverlaysClose();
+    await expect(this.getById("today-count")).toBeVisible({ timeout: 60_000 });
+    await expect(this.getById("dialog-confirm")).toHaveCount(0);
   }
 
   async exportBackup() {
@@ -139,18 +162,27 @@ export class AppDriver {
     await expect(this.getButton("Stop timer")).toBeVisible();
   }
 
+  async tapNotification(title) {
+    await this.page.evaluate((key) => window.notificationsByTitle[key].onclick(), title);
+  }
+
+  /** Needs the development build's open panel. A real widget is outside the app, so no overlay can cover it. */
+  async tapWidgetButton(name) {
+    await this.getById("widget-medium").getByRole("button", { name }).dispatchEvent("click");
+  }
+
   async saveGoalForm(name, target) {
     await this.getField("Name").fill(name);
     await this.getField("Target amount").fill(target);
     await this.clickButton("Save");
-    await this.waitUntilOverlaysClose();
+    await expect(this.getById("sheet-footer")).toHaveCount(0);
   }
 
   async swipeDown(locator) {
     await locator.hover();
-    const { x, y, width } = await locator.boundingBox();
+    const { x, width } = await locator.boundingBox();
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2, y + 420, { steps: 12 });
+    await this.page.mouse.move(x + width / 2, this.page.viewportSize().height - 1, { steps: 12 });
     await this.page.mouse.up();
   }
 }

@@ -16,6 +16,19 @@ export function setPageVisibility(page, state) {
   }, state);
 }
 
+/** Returns the computed colors of every element in the front screen and the tab bar, in document order. */
+export function listElementColors(page) {
+  const properties = ["color", "backgroundColor", "backgroundImage", "borderColor", "fill", "stroke", "stopColor"];
+  return page
+    .getByRole("main")
+    .or(page.getByRole("navigation"))
+    .locator("*")
+    .evaluateAll(
+      (elements, names) => elements.map((element) => names.map((name) => getComputedStyle(element)[name]).join(" | ")),
+      properties
+    );
+}
+
 /** Returns each file of the origin private file system, with its bytes as a Latin-1 string. */
 export function readStoredFiles(page) {
   return page.evaluate(async () => {

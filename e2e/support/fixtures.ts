@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { AppDriver } from "./AppDriver";
+import { installInputClock } from "./inputClock";
 
 /** Runs in the page. Headless Chromium denies every notification, so this stands in for the Notification API. */
 function installNotificationApi(promptResult) {
@@ -16,6 +17,7 @@ function installNotificationApi(promptResult) {
 
     constructor(title, { body }) {
       window.lastNotification = this;
+      (window.notificationsByTitle ??= {})[title] = this;
       window.recordNotification({ title, body, shownAtMs: Date.now() });
     }
 
@@ -25,6 +27,11 @@ function installNotificationApi(promptResult) {
 
 export const test = base.extend({
   permissionPromptResult: ["granted", { option: true }],
+
+  context: async ({ context }, provide) => {
+    await context.addInitScript(installInputClock);
+    await provide(context);
+  },
 
   notifications: [
     async ({ context, permissionPromptResult }, provide) => {

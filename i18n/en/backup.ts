@@ -21,8 +21,12 @@ export const backup = {
   erase: "Erase all data",
   eraseHint: "Removes everything from this device.",
   eraseTitle: "Erase all data?",
-  eraseBody:
-    "Your logs, streak, savings, goals and notes will be removed for good. Export a backup first if you might want them again.",
+  eraseBody: "This removes your logs, streak, savings, goals and notes. Only a backup can bring them back.",
+  eraseExport: "Export a backup first",
+  eraseExported: "Check that the file is saved before you continue.",
+  eraseContinue: "Continue",
+  eraseFinalTitle: "Erase everything for good?",
+  eraseFinalBody: "This can't be undone. Unlit will start again from its first screen.",
   eraseConfirm: "Erase",
   eraseIncomplete:
     "Your history is erased, but some temporary files couldn't be removed. Uninstalling Unlit removes them.",

@@ -8,6 +8,7 @@ export const common = {
   edit: "Edit",
   delete: "Delete",
   retry: "Try again",
+  hideToast: "Hide message",
   loading: "Loading",
   percent: "{{percent}}%",
   dateOf: "{{label}}: date",
@@ -21,7 +22,6 @@ export const common = {
     cancel: "Keep editing",
   },
   duration: {
-    exact: "{{minutes}} min {{seconds}} s",
     minutes_one: "{{count}} minute",
     minutes_other: "{{count}} minutes",
     hours_other: "{{count}} hours",
@@ -53,11 +53,4 @@ export const modes = {
   quit: { title: "Stopping completely", body: "Set a quit date and count smoke-free days." },
   reduce: { title: "Cutting down", body: "Keep to a daily target, as a step toward stopping." },
   contemplate: { title: "Thinking about it", body: "Notice your patterns. No date, no pressure." },
-} as const;
-
-export const notifications = {
-  channelName: "Timer and reminders",
-  delayTimer: { title: "Five minutes done", body: "How is the craving now?" },
-  dailyReminder: { title: "A moment for you", body: "How is today going? Check in when you're ready." },
-  goalDate: { title: "Your goal may be ready", body: "Today is the estimated date for {{name}}. Take a look." },
 } as const;

@@ -3,6 +3,23 @@ export const help = {
   quitlines: "Talk to a quitline",
   call: "Call {{phoneNumber}}",
   noQuitline: "Ask a doctor or pharmacist about stop-smoking support near you.",
+  chooseCountry: "Choose your country",
+  chooseCountryHint: "To find a quitline",
+  changeCountry: "Change country",
+  country: "Country",
+  // Keyed by ISO 3166-1 alpha-2 code, in display order. ZZ is the code for an unknown region.
+  countries: {
+    AU: "Australia",
+    CA: "Canada",
+    FR: "France",
+    DE: "Germany",
+    IN: "India",
+    IE: "Ireland",
+    NZ: "New Zealand",
+    GB: "United Kingdom",
+    US: "United States",
+    ZZ: "Somewhere else",
+  },
   topics: {
     medicine: {
       title: "Medicine and counselling",
@@ -45,5 +62,7 @@ export const support = {
     "Tips are unavailable because this version of Unlit can't reach an app store's payments. Every feature works without them.",
   done: "Thank you! Your tip helps keep Unlit free for the next person.",
   pending: "Your tip is pending with the store. There's nothing more to do. Thank you.",
+  timedOut:
+    "The store hasn't answered yet. If you confirmed the tip, check your purchase history before you try again.",
   failed: "The tip didn't go through. You can try again whenever you like.",
 } as const;

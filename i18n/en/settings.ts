@@ -1,6 +1,6 @@
 export const settings = {
   title: "Settings",
-  plan: "Your plan",
+  profile: "Your plan",
   mode: "Approach",
   habit: "Cigarettes and price",
   planHint: "Your reason and plans, shown in SOS",
@@ -10,7 +10,8 @@ export const settings = {
   themes: { system: "System", light: "Light", dark: "Dark" },
   reminders: "Reminders",
   dailyReminder: "Daily reminder",
-  dailyReminderHint: "One check-in a day, and a note on the morning a goal is due.",
+  dailyReminderHint:
+    "One check-in a day, unless the day is marked smoke-free. Also a note for each milestone from 24 hours on, and when a goal is due.",
   webReminderHint: "In a browser, notifications arrive only while Unlit is open.",
   reminderTime: "Reminder time",
   on: "On",
@@ -22,41 +23,14 @@ export const settings = {
     action: "Open phone settings",
   },
   data: "Your data",
+  dataHint:
+    "Unlit keeps your history only on this device, and sends nothing. Export a backup so that you still have it if you lose or change your phone.",
+  lastExport: "Last export: {{date}}",
+  neverExported: "Not exported yet",
+  saveToDirectory: "Save a backup to a folder",
+  saveToDirectoryHint: "The same file, in a folder that you choose.",
+  savedToDirectory: "Your backup is saved.",
   about: "About",
   helpHint: "Quitlines, medicines and when to see a doctor",
   supportHint: "An optional one-time tip",
-} as const;
-
-export const profile = {
-  habit: "{{baseline}} a day, {{price}} for a pack of {{perPack}}",
-  scope: "When does this apply?",
-  scopes: {
-    fromToday: { title: "From today", body: "Earlier days keep their numbers." },
-    correction: { title: "Correct a mistake", body: "Recalculates the days since {{date}}." },
-  },
-  targetStartsToday: "Starts today. Earlier days keep their own target.",
-  targetStartsTomorrow: "You're already past this today, so it starts tomorrow.",
-  quitDateChange: "What would you like to do?",
-  quitDateChanges: {
-    correction: { title: "Correct my date", body: "The date or time I entered isn't right." },
-    newAttempt: { title: "Start a new attempt", body: "Keeps the savings and smoke-free days you've earned." },
-  },
-  relapseDate: "Smoking without logging since",
-  relapseDateHint: "Days from this date up to your new quit date won't count. If you logged everything, choose today.",
-  newQuitDate: "New quit date",
-  currentMode: "This is your current approach.",
-  absenceIntro:
-    "Thanks for being honest. Everything before {{date}} stays yours. How would you like to carry on from today?",
-  currencyHint: "Choose another currency, and Unlit will ask for a rate to convert your history.",
-  conversionRate: "1 {{from}} in {{to}}",
-  conversionHint: "Every price and goal is multiplied by this rate. Enter 1 to keep the numbers as they are.",
-  conversionEcho: "A pack at {{before}} becomes {{after}}.",
-  confirm: {
-    title: "Apply this change?",
-    streak: "Streak",
-    smokeFreeDays: "Smoke-free days",
-    change: "From {{before}} to {{after}}",
-    unchanged: "Stays at {{before}}",
-    action: "Apply",
-  },
 } as const;

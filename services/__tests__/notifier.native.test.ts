@@ -15,6 +15,7 @@ const nativeModule = {
     [
       "scheduleNotificationAsync",
       "cancelScheduledNotificationAsync",
+      "dismissNotificationAsync",
       "setNotificationChannelAsync",
       "getPermissionsAsync",
       "requestPermissionsAsync",
@@ -37,10 +38,9 @@ const buildResponse = (identifier) => ({ notification: { request: { identifier, 
 
 beforeEach(() => jest.clearAllMocks());
 
-test("an instant and a daily time become native triggers under the caller's ID", async () => {
+test("an instant becomes a native trigger under the caller's ID", async () => {
   const notifier = createNotifier();
   await notifier.schedule("delayTimer", new Date("2027-01-04T12:05:00Z"), "Title", "Body");
-  await notifier.scheduleDaily("dailyReminder", "08:05", "Title", "Body");
   await notifier.cancel("delayTimer");
   expect(nativeModule.scheduleNotificationAsync.mock.calls).toMatchObject([
     [
@@ -48,9 +48,13 @@ test("an instant and a daily time become native triggers under the caller's ID",
       { title: "Title", body: "Body" },
       { type: "date", timestamp: Date.parse("2027-01-04T12:05:00Z"), channelId: "default" },
     ],
-    ["dailyReminder", {}, { type: "daily", hour: 8, minute: 5, channelId: "default" }],
   ]);
   expect(nativeModule.cancelScheduledNotificationAsync).toHaveBeenCalledWith("delayTimer");
+});
+
+test("a delivered notification is dismissed by its ID", async () => {
+  await createNotifier().dismiss("delayTimer");
+  expect(nativeModule.dismissNotificationAsync.mock.calls).toEqual([["delayTimer"]]);
 });
 
 test("Android's channel exists before the prompt, and `status` decides the result", async () => {

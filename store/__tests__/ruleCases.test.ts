@@ -4,9 +4,9 @@ import { launchWithBackup } from "@/test/TestApp";
 
 test.each(cases)("$name", async ({ timeZone, now, backup, expected }) => {
   globalThis.setTimeZone(timeZone);
-  const { summary, goalPlan } = (await launchWithBackup(backup, now)).data;
+  const { summary, goalFunding } = (await launchWithBackup(backup, now)).data;
   const goals = backup.savingsGoals.map(({ id, name }) => {
-    const { status, percent, estimate } = goalPlan.goals.find(({ goal }) => goal.id === id);
+    const { status, percent, estimate } = goalFunding.goals.find(({ goal }) => goal.id === id);
     return { name, status, percent, estimatedDate: estimate?.date ?? null };
   });
   expect({

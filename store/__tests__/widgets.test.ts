@@ -1,4 +1,4 @@
-import { buildBackup, buildReducerBackup, THREE_DAYS_AFTER_QUIT } from "@/test/builders";
+import { buildBackup, buildReduceBackup, THREE_DAYS_AFTER_QUIT } from "@/test/builders";
 import { launchWithBackup } from "@/test/TestApp";
 import { resumeApp } from "../lifecycleActions";
 import { redeemWidgetToken } from "../widgetLinkActions";
@@ -25,9 +25,17 @@ test("a refused mark uses its token, so that a replay cannot mark the next day",
   expect(await app.runAction(redeemWidgetToken, "smokeFree", token)).toBe("invalidToken");
 });
 
-test("the whole-widget link is bare in quit mode only", async () => {
+test("the snapshot has today's mark until a cigarette overrides it", async () => {
+  const app = await launchWithBackup();
+  await app.runAction(redeemWidgetToken, "smokeFree", app.data.device.widgetToken);
+  expect(getPublished(app).snapshot.isSmokeFree).toBe(true);
+  await app.logCigarette();
+  expect(getPublished(app).snapshot.isSmokeFree).toBe(false);
+});
+
+test("the whole-widget link omits the token in quit mode only", async () => {
   expect(getPublished(await launchWithBackup()).snapshot.wholeWidgetLogUrl).toBe("quitapp://log");
-  expect(getPublished(await launchWithBackup(buildReducerBackup(5))).snapshot.wholeWidgetLogUrl).toContain("?token=");
+  expect(getPublished(await launchWithBackup(buildReduceBackup(5))).snapshot.wholeWidgetLogUrl).toContain("?token=");
 });
 
 test("each write and each foreground publishes one snapshot", async () => {

@@ -52,6 +52,21 @@ describe("Android", () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toEqual(["quitapp"]);
   });
 
+  test("MainActivity drops a redelivered link before Expo reads the intent, and any link afterwards", () => {
+    const activity = readText("android/app/src/main/java/app/unlit/MainActivity.kt").replace(/^\s*\/\/.*\n/gm, "");
+    expect(activity).toMatch(
+      /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*\s+if \(savedInstanceState != null \|\| isFromHistory\) intent\.data = null\s+super\.onCreate\(null\)\s+intent\.data = null\s+}/
+    );
+  });
+
+  test("the installed widget library gives each click area a distinct PendingIntent", () => {
+    const source = readText(
+      "node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java"
+    );
+    const [method] = source.match(/void registerClickTask[^]*?PendingIntent\.getBroadcast/);
+    expect(method).toMatch(/intent\.setData\(.*clickableView\.getId\(\)/);
+  });
+
   test.each(["SmallWidget", "MediumWidget"])("%s has a receiver and a periodic update", async (name) => {
     expect(listAttribute((await readManifest("main")).application[0].receiver, "android:name")).toContain(
       `.widget.${name}`
@@ -76,6 +91,16 @@ describe("iOS", () => {
     const info = readPlist("Unlit/Info.plist");
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("quitapp");
     expect(Object.keys(info).filter((key) => /LiveActivities|UIBackgroundModes/.test(key))).toEqual([]);
+  });
+
+  test("the scene delegate, not the app delegate, starts React Native", () => {
+    const { UISceneConfigurations } = readPlist("Unlit/Info.plist").UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+    const appDelegate = readText("ios/Unlit/AppDelegate.swift");
+    expect(appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toContain("startReactNative");
   });
 
   test("the privacy manifest declares no collection and no tracking", () => {

@@ -58,6 +58,21 @@ describe("with the native module", () => {
     });
   });
 
+  test("both sizes show a smoke-free mark until midnight", async () => {
+    await createWidgetPublisher().publishSnapshot(
+      buildWidgetSnapshot({ date: "2027-01-04", count: 0, isSmokeFree: true, token: "abc", isQuitting: true })
+    );
+    await flushTasks();
+    expect(getLastDrawing("SmallWidget")).toMatchObject({
+      label: expect.stringMatching(/^Marked smoke-free on Monday/),
+      texts: ["Mon ✓", "0", "+"],
+    });
+    expect(getLastDrawing("MediumWidget").texts).toContain("Marked smoke-free");
+    setNow("2027-01-05T00:01:00Z");
+    await runHeadlessTask({ widgetAction: "WIDGET_UPDATE", widgetName: "MediumWidget", widgetId: 1 });
+    expect(getLastDrawing("MediumWidget").texts).toEqual(["Tue", "0", "+", "Smoke-free today", "SOS"]);
+  });
+
   test("the periodic update resets the count after midnight, without the app", async () => {
     setNow("2027-01-05T00:01:00Z");
     await runHeadlessTask({ widgetAction: "WIDGET_UPDATE", widgetName: "SmallWidget", widgetId: 1 });

@@ -5,6 +5,13 @@ import vm from "node:vm";
 import { Palettes } from "@/constants/colors";
 import { buildWidgetSnapshot } from "@/domain/widgetSnapshot";
 
+const SNAPSHOT = buildWidgetSnapshot({
+  date: "2027-01-04",
+  count: 3,
+  isSmokeFree: false,
+  token: "abc",
+  isQuitting: true,
+});
 const mockWidget = { isLinked: true };
 
 jest.mock("expo", () => {
@@ -50,9 +57,11 @@ beforeAll(async () => {
     stdio: "pipe",
   });
   vm.runInContext(readFileSync("node_modules/expo-widgets/bundle/build/ExpoWidgets.bundle", "utf8"), runtime);
-  await createWidgetPublisher().publishSnapshot(
-    buildWidgetSnapshot({ date: "2027-01-04", count: 3, token: "abc", isQuitting: true })
-  );
+});
+
+beforeEach(async () => {
+  mockWidget.isLinked = true;
+  await createWidgetPublisher().publishSnapshot(SNAPSHOT);
   vm.runInContext(`__expoWidgetLayout = (${mockWidget.layout})`, runtime);
 });
 
@@ -62,7 +71,7 @@ describe.each(["light", "dark"])("in the %s theme", (scheme) => {
     background: expect.stringContaining(Palettes[scheme].surface),
   };
 
-  test("the small widget is one bare link in quit mode", () => {
+  test("the small widget is one link without a token in quit mode", () => {
     expect(renderWidget(mockWidget.entries[0].props, "systemSmall", scheme)).toEqual({
       ...shared,
       texts: ["Today", "3"],
@@ -88,6 +97,17 @@ test("the count resets at midnight, and no prop is null", () => {
     ["Today", "0"],
   ]);
   expect(JSON.stringify(mockWidget.entries)).not.toContain("null");
+});
+
+test("both sizes show a smoke-free mark until midnight", async () => {
+  await createWidgetPublisher().publishSnapshot({ ...SNAPSHOT, count: 0, isSmokeFree: true });
+  const [today, tomorrow] = mockWidget.entries.map(({ props }) => props);
+  expect(renderWidget(today, "systemSmall")).toMatchObject({
+    texts: ["Today ✓", "0"],
+    labels: ["Marked smoke-free", "Log a cigarette"],
+  });
+  expect(renderWidget(today, "systemMedium").texts).toContain("Marked smoke-free");
+  expect(renderWidget(tomorrow, "systemMedium").texts).toEqual(["Today", "0", "Smoke-free today", "SOS"]);
 });
 
 test("the placeholder renders without props", () => {

@@ -14,6 +14,17 @@ export const useStyles = createStylesHook((colors) => ({
   text: { fontSize: getVariantStyle("body").fontSize, color: colors.onSurface },
   multiline: { minHeight: 72, paddingVertical: Spacing.md, textAlignVertical: "top" },
   invalid: { borderColor: colors.error },
+  outlined: { backgroundColor: colors.surface },
+  stepper: { flexGrow: 1, paddingHorizontal: 0 },
+  stepperInput: {
+    flexGrow: 1,
+    width: Size.touchTarget,
+    minHeight: Size.touchTarget,
+    padding: 0,
+    textAlign: "center",
+    fontSize: getVariantStyle("columnValue").fontSize,
+    fontWeight: getVariantStyle("columnValue").fontWeight,
+  },
   picker: {
     flexGrow: 1,
     flexShrink: 1,

@@ -5,6 +5,7 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from "react-i18next";
 import { goBack } from "@/hooks/navigation";
 import type { ActionState } from "@/hooks/useAction";
+import { useIsScreenFocused, useRetainScreen } from "@/hooks/useOverlay";
 import { Button } from "../Button";
 import { DiscardDialog } from "../Dialog";
 import { ErrorMessage } from "../ErrorMessage";
@@ -35,11 +36,15 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty, isValid } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSaved = action.status === "succeeded";
+  const hasUnsavedChanges = isDirty && !isSaved;
+  const isFocused = useIsScreenFocused();
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  useRetainScreen(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+    // Going back while covered would close the screen in front instead.
+    if (isSaved && isFocused) goBack();
+  }, [isSaved, isFocused]);
 
   const footer = (
     <>

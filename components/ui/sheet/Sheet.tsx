@@ -1,24 +1,21 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { DurationMs, Spacing } from "@/constants/layout";
+import { DurationMs } from "@/constants/layout";
+import { useAppContext } from "@/hooks/useAppState";
+import { useOverlay, useRetainScreen } from "@/hooks/useOverlay";
+import { hideActionToast } from "@/store/overlayActions";
 import { Button } from "../Button";
 import { DiscardDialog } from "../Dialog";
 import { ErrorMessage } from "../ErrorMessage";
 import { Column, Row } from "../Flex";
-import { useStyles } from "../Overlay.styles";
-import { Scrim } from "../Scrim";
 import { Text } from "../Text";
-import { TextInputContext } from "./sheetContext";
-import { SheetHost, SheetTextInput } from "./SheetHost";
-import { SheetBackground, SheetFooter, SheetFooterContext, SheetHandle } from "./SheetParts";
+import { SheetHost } from "./SheetHost";
+import { SheetPanel } from "./SheetPanel";
 
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** Unmounted while another screen or sheet covers this one, so the caller holds the form's state. */
   children?: ReactNode;
   /** Buttons that stay visible below the content. */
   actions?: ReactNode;
@@ -26,16 +23,16 @@ interface SheetProps {
   dialog?: ReactNode;
   hasCancelButton?: boolean;
   error?: string | null;
-  /** Makes every dismissal ask first. */
+  /** Makes every dismissal ask first, and keeps the sheet open when a link arrives. */
   hasUnsavedText?: boolean;
   /** Closes the sheet without asking. */
   isDone?: boolean;
-  /** Called once the sheet is off screen. The caller then unmounts it. */
+  /**
+   * Called once the sheet is off screen. The caller then unmounts it. A covered sheet defers the call until it is in
+   * front again, so going back from here removes the sheet's own route and no other.
+   */
   onClosed(): void;
 }
-
-const ANIMATION = { duration: DurationMs.sheet };
-const SHEET_INPUT = { Input: SheetTextInput };
 
 export function Sheet({
   title,
@@ -45,52 +42,43 @@ export function Sheet({
   dialog,
   hasCancelButton = true,
   error,
-  hasUnsavedText,
-  isDone,
+  hasUnsavedText = false,
+  isDone = false,
   onClosed,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const sheet = useRef<BottomSheet>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const [phase, setPhase] = useState<"open" | "confirmingDiscard" | "closing" | "swipedAway">("open");
-  const isClosing = isDone || phase === "closing" || phase === "swipedAway";
+  const context = useAppContext();
+  const [phase, setPhase] = useState<"open" | "confirmingDiscard" | "closing" | "closed">("open");
+  const isClosing = isDone || phase === "closing" || phase === "closed";
+
+  const dismissSheet = (nextPhase: "closing" | "closed"): void => {
+    if (!isClosing) setPhase(hasUnsavedText ? "confirmingDiscard" : nextPhase);
+  };
+  const requestClose = (): void => dismissSheet("closing");
+
+  const isInFront = useOverlay("sheet", requestClose);
+  useRetainScreen(hasUnsavedText && !isClosing);
+  if (isClosing && !isInFront && phase !== "closed") setPhase("closed");
+
+  // The user has moved on from the last Undo, whose toast would cover the top of a tall sheet.
+  useEffect(() => hideActionToast(context), [context]);
 
   const handleClosed = useEffectEvent(onClosed);
-
   useEffect(() => {
-    if (!isClosing) return;
-    Keyboard.dismiss();
-    sheet.current?.forceClose();
+    if (!isClosing || !isInFront) return;
     // The library reports no close for a sheet that had not finished opening, so this does not wait for `onClose`.
-    const timeout = setTimeout(handleClosed, phase === "swipedAway" ? 0 : DurationMs.sheet);
+    const timeout = setTimeout(handleClosed, phase === "closed" ? 0 : DurationMs.sheet);
     return () => clearTimeout(timeout);
-  }, [isClosing, phase]);
-
-  const requestClose = (): void => {
-    if (!isClosing) setPhase(hasUnsavedText ? "confirmingDiscard" : "closing");
-  };
-
-  const handleSwipeAway = (): void => {
-    if (isClosing) return;
-    if (hasUnsavedText) sheet.current?.expand();
-    setPhase(hasUnsavedText ? "confirmingDiscard" : "swipedAway");
-  };
+  }, [isClosing, isInFront, phase]);
 
   const footer = (
-    <Column
-      gap="sm"
-      testID="sheet-footer"
-      style={[styles.sheetFooter, { paddingBottom: insets.bottom + Spacing.lg }]}
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-    >
+    <>
       <ErrorMessage message={error} />
       <Row wrap>
         {hasCancelButton && <Button grow variant="secondary" label={t("common.cancel")} onPress={requestClose} />}
         {actions}
       </Row>
-    </Column>
+    </>
   );
 
   const openDialog =
@@ -101,45 +89,27 @@ export function Sheet({
     );
 
   return (
-    <SheetHost title={title} isCovered={Boolean(openDialog)} onRequestClose={requestClose}>
-      <GestureHandlerRootView>
-        <Scrim onPress={requestClose} />
-        <View style={styles.column}>
-          <SheetFooterContext value={footer}>
-            <BottomSheet
-              ref={sheet}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose
-              // Over-drag adds padding below the sheet, which a browser would scroll into view on focus.
-              enableOverDrag={false}
-              overDragResistanceFactor={0}
-              enableBlurKeyboardOnGesture
-              keyboardBlurBehavior="restore"
-              topInset={insets.top + Spacing.lg}
-              animationConfigs={ANIMATION}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHandle}
-              footerComponent={SheetFooter}
-              onClose={handleSwipeAway}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.sheetContent, { paddingBottom: footerHeight + Spacing.sm }]}>
-                  <Column gap="none">
-                    <Text variant="heading" headingLevel={1}>
-                      {title}
-                    </Text>
-                    {subtitle && <Text variant="caption">{subtitle}</Text>}
-                  </Column>
-                  <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </SheetFooterContext>
-        </View>
-      </GestureHandlerRootView>
+    <>
+      {isInFront && phase !== "closed" && (
+        <SheetHost title={title} isCovered={Boolean(openDialog)} onRequestClose={requestClose}>
+          <SheetPanel
+            footer={footer}
+            isClosing={isClosing}
+            reopensAfterSwipe={hasUnsavedText}
+            onScrimPress={requestClose}
+            onSwipeAway={() => dismissSheet("closed")}
+          >
+            <Column gap="none">
+              <Text variant="heading" headingLevel={1}>
+                {title}
+              </Text>
+              {subtitle && <Text variant="caption">{subtitle}</Text>}
+            </Column>
+            {children}
+          </SheetPanel>
+        </SheetHost>
+      )}
       {openDialog}
-    </SheetHost>
+    </>
   );
 }

@@ -6,10 +6,10 @@ import type { SheetHostProps } from "./sheetContext";
 export { BottomSheetTextInput as SheetTextInput } from "@gorhom/bottom-sheet";
 
 /** Covers its parent, confines VoiceOver, and handles the system's back action. */
-export function SheetHost({ onRequestClose, children }: SheetHostProps): ReactNode {
+export function SheetHost({ isCovered, onRequestClose, children }: SheetHostProps): ReactNode {
   useBackAction(onRequestClose);
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal={!isCovered} onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -1,0 +1,1 @@
+export { MisdatedScreen as default } from "@/components/day/MisdatedScreen";

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SosButton } from "@/components/sos/SosButton";
+import { IconButton, ScreenFrame, ScrollArea } from "@/components/ui";
+import { useStyles } from "./Celebration.styles";
+
+interface CelebrationFrameProps {
+  title: string;
+  /** Buttons above the SOS button. */
+  actions: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function CelebrationFrame({ title, actions, onClose, children }: CelebrationFrameProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame
+      placement="modal"
+      title={title}
+      headerAction={
+        <IconButton round icon="x" label={t("celebration.dismiss")} testID="celebration-close" onPress={onClose} />
+      }
+      footer={
+        <>
+          {actions}
+          <SosButton testID="celebration-sos" />
+        </>
+      }
+    >
+      <ScrollArea contentContainerStyle={useStyles().content}>{children}</ScrollArea>
+    </ScreenFrame>
+  );
+}

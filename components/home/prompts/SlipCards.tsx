@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, PromptCard, Row } from "@/components/ui";
+
+interface DismissibleProps {
+  onDismiss(): void;
+}
+
+export function SlipRunCard({ onDismiss }: DismissibleProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PromptCard icon="compass" title={t("home.slipRun.title")} body={t("home.slipRun.body")} testID="slip-run">
+      <Row wrap>
+        <Button
+          grow
+          variant="outlined"
+          label={t("home.slipRun.newDate")}
+          onPress={() => router.navigate("/profile/quit-date?intent=newAttempt")}
+        />
+        <Button
+          grow
+          variant="outlined"
+          label={t("home.slipRun.reduce")}
+          onPress={() => router.navigate("/profile/mode?mode=reduce")}
+        />
+      </Row>
+      <Button variant="plain" label={t("home.slipRun.dismiss")} onPress={onDismiss} />
+    </PromptCard>
+  );
+}
+
+export function ShieldExpiredCard({ onDismiss }: DismissibleProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PromptCard
+      icon="sprout"
+      title={t("home.shieldExpired.title")}
+      body={t("home.shieldExpired.body")}
+      testID="shield-expired"
+      onDismiss={onDismiss}
+    />
+  );
+}

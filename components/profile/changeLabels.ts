@@ -1,0 +1,39 @@
+import type { ChangeEffects } from "@/domain/changeEffects";
+import { i18n } from "@/i18n";
+import { formatDate, formatMoney } from "@/i18n/format";
+import type { Summary } from "@/types/history";
+
+/** Names the smoke-free days and savings that outlast a relapse, or returns null when there are none. */
+export function describeRetainedTotals({
+  smokeFreeDays,
+  saved,
+  currency,
+}: Pick<Summary, "smokeFreeDays" | "saved" | "currency">): string | null {
+  const amount = formatMoney(saved, currency);
+  if (smokeFreeDays > 0) return i18n.t("profile.retained.daysAndMoney", { count: smokeFreeDays, amount });
+  return saved > 0 ? i18n.t("profile.retained.money", { amount }) : null;
+}
+
+export function describeEffects(effects: ChangeEffects): string[] {
+  const { hiddenRanges, replacedQuitDate, clearedCheckCount, withdrawsShieldOffer, reopenedGoalNames } = effects;
+  return [
+    effects.endsAttempt && i18n.t("profile.effects.endsAttempt"),
+    ...hiddenRanges.map(({ mode, firstDate, lastDate }) =>
+      i18n.t(`profile.effects.hidden.${mode}`, {
+        dates:
+          firstDate === lastDate
+            ? i18n.t("profile.effects.onDate", { date: formatDate(firstDate) })
+            : i18n.t("profile.effects.betweenDates", {
+                firstDate: formatDate(firstDate),
+                lastDate: formatDate(lastDate),
+              }),
+      })
+    ),
+    hiddenRanges.length > 0 && i18n.t("profile.effects.reversible"),
+    replacedQuitDate !== null && i18n.t("profile.effects.replacedQuitDate", { date: formatDate(replacedQuitDate) }),
+    withdrawsShieldOffer && i18n.t("profile.effects.shieldOffer"),
+    clearedCheckCount > 0 && i18n.t("profile.effects.clearedChecks", { count: clearedCheckCount }),
+    reopenedGoalNames.length > 0 &&
+      i18n.t("profile.effects.reopenedGoals", { count: reopenedGoalNames.length, names: reopenedGoalNames.join(", ") }),
+  ].filter((sentence) => sentence !== false);
+}

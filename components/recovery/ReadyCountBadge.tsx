@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "@/components/ui";
+import { Radius, Spacing } from "@/constants/layout";
+import { getMinutesSinceQuit, listMilestones } from "@/domain/milestones";
+import { useAppData, useClock } from "@/hooks/useAppState";
+import { createStylesHook } from "@/hooks/useTheme";
+import { formatNumber } from "@/i18n/format";
+
+const useStyles = createStylesHook((colors) => ({
+  badge: {
+    position: "absolute",
+    top: Spacing.xs / 2,
+    left: "50%",
+    marginLeft: Spacing.sm,
+    minWidth: 20,
+    alignItems: "center",
+    paddingHorizontal: Spacing.xs,
+    borderRadius: Radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+}));
+
+/** The number of Ready milestones, positioned over the icon of the tab button that contains it. */
+export function ReadyCountBadge(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const periods = useAppData((data) => data.history.periods);
+  const checks = useAppData((data) => data.milestoneChecks);
+  const count = useClock(
+    (nowMs) =>
+      listMilestones(getMinutesSinceQuit(periods, nowMs), checks).filter(({ status }) => status === "ready").length
+  );
+  if (count === 0) return null;
+  return (
+    <View role="img" aria-label={t("home.readyMilestones", { count })} style={styles.badge}>
+      <Text variant="columnLabel" color="onPrimary" testID="ready-count">
+        {formatNumber(count)}
+      </Text>
+    </View>
+  );
+}

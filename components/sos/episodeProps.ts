@@ -1,0 +1,5 @@
+import type { Episode } from "@/domain/cravingEpisode";
+
+export interface EpisodeProps {
+  episode: Episode;
+}

@@ -1,0 +1,17 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SheetFooter } from "./SheetParts";
+
+const HIDDEN = { display: "none" } as const;
+
+/** Has its own module because Metro evaluates a default import with the importing module, not on first use. */
+export function HiddenSheet(): ReactNode {
+  return (
+    <GestureHandlerRootView style={HIDDEN}>
+      <BottomSheet index={-1} footerComponent={SheetFooter}>
+        {null}
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,22 @@
+export const fields = {
+  baseline: "Cigarettes per day",
+  baselineHint: "On a usual day, before stopping or cutting down.",
+  perPack: "Cigarettes per pack",
+  packPrice: "Pack price",
+  packPriceEcho: "{{amount}} a pack",
+  currency: "Currency",
+  currencySearch: "Search currencies",
+  currencyEmpty: "No currency matches. Try its three-letter code, such as EUR.",
+  dailyTarget: "Daily target",
+  dailyTargetHint: "The most cigarettes you plan to smoke in a day.",
+  quitDate: "Quit date",
+  quitDateShortcuts: "Quit date shortcuts",
+  quitDatePresets: {
+    now: "Now",
+    yesterday: "Yesterday",
+    threeDaysAgo: "3 days ago",
+    weekAgo: "A week ago",
+    tomorrow: "Tomorrow",
+    inWeek: "In a week",
+  },
+} as const;
