@@ -31,6 +31,13 @@ export interface Episode {
   triggerChosenAt: Instant | null;
 }
 
+/** The part of an episode that SOS displays. */
+export type EpisodeProgress = Omit<Episode, "isVisible" | "lastVisibleAt">;
+
+export function omitVisibility({ isVisible, lastVisibleAt, ...progress }: Episode): EpisodeProgress {
+  return progress;
+}
+
 export function createEpisode(id: string, sequenceNumber: number, nowMs: number): Episode {
   const now = toInstant(nowMs);
   return {
@@ -66,7 +73,7 @@ export function serializeEpisode(episode: Episode | null): Pick<DeviceState, key
 }
 
 /** The episode's clock: whole seconds since SOS was opened for it. */
-export function getElapsedSeconds({ event }: Episode, nowMs: number): number {
+export function getElapsedSeconds({ event }: EpisodeProgress, nowMs: number): number {
   return Math.max(0, Math.floor((nowMs - Date.parse(event.at)) / SECOND_MS));
 }
 
@@ -89,7 +96,7 @@ export function isEpisodeExpired(episode: Episode, nowMs: number): boolean {
 }
 
 /** "How is it now?" is due at the timer's end, or from 5:00 on the episode's clock when there is no timer. */
-export function isCheckDue(episode: Episode, nowMs: number): boolean {
+export function isCheckDue(episode: EpisodeProgress, nowMs: number): boolean {
   const status = getTimerStatus(episode.timerEndsAt, nowMs);
   return status === "idle" ? getElapsedSeconds(episode, nowMs) >= DELAY_SECONDS : status === "ended";
 }

@@ -1,6 +1,6 @@
 /** What SOS shows at each moment of an episode: the phase, the position on the curve and the line of guidance. */
 import type { Trigger } from "@/types/model";
-import { getElapsedSeconds, isCheckDue, type Episode } from "./cravingEpisode";
+import { getElapsedSeconds, isCheckDue, type EpisodeProgress } from "./cravingEpisode";
 import { DELAY_SECONDS, getRemainingSeconds } from "./cravingTimer";
 
 export const PEAK_START_SECONDS = 180;
@@ -26,7 +26,7 @@ export function getCravingPhase(elapsedSeconds: number): CravingPhase {
 }
 
 /** Returns the episode's clock in minutes, rounded down to a multiple of one round. */
-export function getCompletedMinutes(episode: Episode, nowMs: number): number {
+export function getCompletedMinutes(episode: EpisodeProgress, nowMs: number): number {
   return (Math.floor(getElapsedSeconds(episode, nowMs) / DELAY_SECONDS) * DELAY_SECONDS) / 60;
 }
 
@@ -38,7 +38,7 @@ function getStepIndex(seconds: number): StepIndex {
   return STEP_INDEXES[countSteps(seconds) % STEP_INDEXES.length];
 }
 
-export function getGuidanceStep(episode: Episode, nowMs: number): GuidanceStep {
+export function getGuidanceStep(episode: EpisodeProgress, nowMs: number): GuidanceStep {
   const { event, sequenceNumber, timerEndsAt, isWalking, triggerChosenAt } = episode;
   if (isCheckDue(episode, nowMs)) return { kind: "check" };
 

@@ -1,18 +1,14 @@
 import { useEffectEvent, useLayoutEffect, useReducer } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { MINUTE_MS } from "@/domain/calendar";
-import type { Episode } from "@/domain/cravingEpisode";
+import { omitVisibility, type EpisodeProgress } from "@/domain/cravingEpisode";
 import { hideEpisode, openEpisode, showEpisode } from "@/store/episodeActions";
 import { useAppContext, useAppState } from "./useAppState";
 import { useIsScreenVisible } from "./useIsScreenVisible";
 
-/**
- * Opens an episode on mount and reports the screen's visibility to it. Calls `onEnded` when the user returns to an
- * episode that has expired, or that was answered or deleted elsewhere.
- */
-export function useEpisode(onEnded: () => void): Episode | null {
+/** Opens an episode on mount. Returns undefined until then, and null once it was answered or deleted. */
+export function useOpenedEpisode(): EpisodeProgress | null | undefined {
   const context = useAppContext();
-  const isVisible = useIsScreenVisible();
-  const handleEnded = useEffectEvent(onEnded);
   const [isOpened, markOpened] = useReducer(() => true, false);
 
   // `markOpened` renders the episode before the first paint. The store subscription starts only after it.
@@ -20,6 +16,20 @@ export function useEpisode(onEnded: () => void): Episode | null {
     openEpisode(context);
     markOpened();
   }, [context]);
+  return useAppState(
+    useShallow(({ craving: { episode } }) => (isOpened ? episode && omitVisibility(episode) : undefined))
+  );
+}
+
+/**
+ * Reports the screen's visibility to the open episode. Calls `onEnded` when the user returns to an episode that has
+ * expired, or that was answered or deleted elsewhere.
+ */
+export function useEpisodeVisibility(onEnded: () => void): void {
+  const context = useAppContext();
+  const isVisible = useIsScreenVisible();
+  const handleEnded = useEffectEvent(onEnded);
+
   useLayoutEffect(() => {
     if (!isVisible) return;
     if (!showEpisode(context)) return handleEnded();
@@ -30,6 +40,4 @@ export function useEpisode(onEnded: () => void): Episode | null {
       hideEpisode(context);
     };
   }, [context, isVisible]);
-
-  return useAppState((state) => (isOpened ? state.craving.episode : null));
 }

@@ -50,12 +50,21 @@ export interface AppState {
   toast: Toast | null;
 }
 
+export interface QueryResult<Value> {
+  status: "loaded";
+  argument: unknown;
+  version: unknown;
+  value: Value;
+}
+
 /** The first parameter of every action. */
 export interface AppContext {
   store: StoreApi<AppState>;
   /** Separate from `store`, so that a tick runs only the selectors that read the time. */
   clockStore: StoreApi<{ nowMs: number }>;
   overlayStore: StoreApi<OverlayState>;
+  /** The latest result of each query function. */
+  queryCache: Map<object, QueryResult<unknown>>;
   services: Services;
   /** Serializes writes together with their state updates, so that each write sees the result of the last. */
   enqueueWrite: TaskQueue;
@@ -76,6 +85,7 @@ export function createAppContext(services: Services): AppContext {
     store,
     clockStore: createStore(() => ({ nowMs: Date.now() })),
     overlayStore: createStore<OverlayState>(() => ({ overlays: [], retainedScreenCount: 0 })),
+    queryCache: new Map(),
     services,
     enqueueWrite: createTaskQueue(),
   };

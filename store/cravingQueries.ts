@@ -26,6 +26,7 @@ import { getDatabase, type AppContext } from "./appContext";
 
 export interface CravingHistory {
   totals: CravingTotals;
+  recentOutcomes: OutcomeCounts;
   trend: CravingTrend;
   /** Newest first. */
   events: CravingEvent[];
@@ -42,12 +43,13 @@ export async function loadCravingHistory(
   { today, limit }: { today: LocalDate; limit: number }
 ): Promise<CravingHistory> {
   const database = getDatabase(context);
-  const [totals, countsByDate, events] = await Promise.all([
+  const [totals, recentOutcomes, countsByDate, events] = await Promise.all([
     selectCravingTotals(database),
+    selectRecentOutcomes(database),
     selectCountsByDate(database, getTrendStartDate(today)),
     selectLatestCravings(database, limit),
   ]);
-  return { totals, trend: buildCravingTrend(countsByDate, totals.firstDate, today), events };
+  return { totals, recentOutcomes, trend: buildCravingTrend(countsByDate, totals.firstDate, today), events };
 }
 
 export async function loadCravingPatterns(context: AppContext): Promise<CravingPatterns> {
@@ -66,8 +68,4 @@ export function loadCravingsByDate(context: AppContext, date: LocalDate): Promis
 
 export function loadResistedCount(context: AppContext, [firstDate, lastDate]: [LocalDate, LocalDate]): Promise<number> {
   return selectResistedCount(getDatabase(context), firstDate, lastDate);
-}
-
-export function loadRecentOutcomes(context: AppContext): Promise<OutcomeCounts> {
-  return selectRecentOutcomes(getDatabase(context));
 }

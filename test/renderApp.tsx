@@ -33,6 +33,11 @@ export async function renderApp(app, initialUrl = "/") {
   return app;
 }
 
+/** Takes one second. Each step of `Preloader` starts its timer only after the previous one has rendered. */
+export async function finishPreloading() {
+  for (let stepIndex = 0; stepIndex < 5; stepIndex++) await advanceTime(200);
+}
+
 export async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime(250);

@@ -2,14 +2,18 @@ import { hideAsync } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { FollowUpSheet } from "@/components/sos/FollowUpSheet";
 import { Spinner } from "@/components/ui";
-import { SheetPreloader } from "@/components/ui/sheet/SheetPreloader";
 import { useAppState } from "@/hooks/useAppState";
 import { AppColumn } from "./AppColumn";
+import { Preloader } from "./Preloader";
 import { RootStack } from "./RootStack";
 import { StartupFailureScreen } from "./StartupFailureScreen";
 
 function FollowUpHost(): ReactNode {
   return useAppState((state) => state.isFollowUpOpen && state.data !== null) && <FollowUpSheet />;
+}
+
+function PreloaderHost(): ReactNode {
+  return useAppState((state) => state.data !== null) && <Preloader />;
 }
 
 /** Renders no navigator until the data has loaded, because a guarded route would lose a cold-start link. */
@@ -26,7 +30,7 @@ export function RootLayout(): ReactNode {
         <>
           <RootStack />
           <FollowUpHost />
-          <SheetPreloader />
+          <PreloaderHost />
         </>
       ) : (
         <StartupFailureScreen failure={status} />

@@ -1,20 +1,19 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BelowFold, Button, Card, EmptyState, ErrorMessage, QueryView, Screen, Section } from "@/components/ui";
 import { playHaptic } from "@/hooks/haptics";
 import { goBack } from "@/hooks/navigation";
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
-import { useAppContext, useToday } from "@/hooks/useAppState";
-import { useCravingQuery } from "@/hooks/useCravingQueries";
+import { useAppContext } from "@/hooks/useAppState";
+import { useCravingHistory } from "@/hooks/useCravingQueries";
 import { addResistedCraving, deleteCraving } from "@/store/cravingActions";
-import { loadCravingHistory, type CravingHistory } from "@/store/cravingQueries";
+import type { CravingHistory } from "@/store/cravingQueries";
 import { CravingPatternsCard } from "./CravingPatternsCard";
 import { CravingRow } from "./CravingRow";
 import { CravingSummaryCard } from "./CravingSummaryCard";
 import { CravingTrendCard } from "./CravingTrendCard";
 
-const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 25;
 
 function AddCravingButton(): ReactNode {
@@ -63,16 +62,14 @@ function HistorySections({ totals, trend, events, onShowMore }: CravingHistory &
 
 export function CravingHistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const [limit, setLimit] = useState(INITIAL_ROW_COUNT);
-  const query = useCravingQuery(
-    loadCravingHistory,
-    useMemo(() => ({ today, limit }), [today, limit])
-  );
+  const [extraRowCount, setExtraRowCount] = useState(0);
+  const query = useCravingHistory(extraRowCount);
   return (
     <Screen title={t("cravings.title")} onBack={goBack} footer={<AddCravingButton />}>
       <QueryView query={query}>
-        {(history) => <HistorySections {...history} onShowMore={() => setLimit(limit + PAGE_ROW_COUNT)} />}
+        {(history) => (
+          <HistorySections {...history} onShowMore={() => setExtraRowCount(extraRowCount + PAGE_ROW_COUNT)} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -6,18 +6,18 @@ import { buildLogHref } from "@/components/cravings/logHref";
 import { TriggerChips } from "@/components/log/TriggerChips";
 import { Button, Notice } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
-import { isEpisodeExpired } from "@/domain/cravingEpisode";
+import { isEpisodeExpired, type Episode } from "@/domain/cravingEpisode";
 import { playHaptic } from "@/hooks/haptics";
 import { useAppContext, useAppState, useClock, useToday } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
 import { answerEpisode, setEpisodeDetails } from "@/store/episodeActions";
 import { setFollowUpOpen } from "@/store/overlayActions";
 import type { CravingEvent } from "@/types/model";
-import type { EpisodeProps } from "./episodeProps";
 import { IntensityScale } from "./IntensityScale";
 import { ResistedCravingSheet } from "./ResistedCravingSheet";
 
-interface QuestionSheetProps extends EpisodeProps {
+interface QuestionSheetProps {
+  episode: Episode;
   onAnswer(smoked: boolean): void;
   onClosed(): void;
 }

@@ -1,5 +1,5 @@
-import type { Episode } from "@/domain/cravingEpisode";
+import type { EpisodeProgress } from "@/domain/cravingEpisode";
 
 export interface EpisodeProps {
-  episode: Episode;
+  episode: EpisodeProgress;
 }

@@ -1,4 +1,5 @@
 import { act, renderHook } from "@testing-library/react-native";
+import { createAppContext } from "@/store/appContext";
 import { FakeLogger } from "@/test/FakeLogger";
 import { useAction } from "../useAction";
 import { StoreContext } from "../useAppState";
@@ -11,7 +12,7 @@ async function throwTypeError() {
 }
 
 function renderWithLogger(useHook) {
-  const context = { services: { logger: new FakeLogger() } };
+  const context = createAppContext({ logger: new FakeLogger() });
   const wrapper = ({ children }) => <StoreContext value={context}>{children}</StoreContext>;
   return { ...renderHook(useHook, { wrapper }), ...context.services };
 }

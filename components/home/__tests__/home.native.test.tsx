@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import * as TextStyles from "@/components/ui/Text.styles";
 import { MINUTE_MS, SECOND_MS } from "@/domain/calendar";
 import { buildContemplateHistory, buildQuitHistory, buildReduceHistory } from "@/test/homeBuilders";
-import { advanceTime, pressElement, renderApp } from "@/test/renderApp";
+import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
 
 async function changeAppState(state) {
@@ -20,8 +20,9 @@ test.each([
   ["contemplate", buildContemplateHistory([9, 9, 9, 1]), "5 h 51 min"],
 ])("in %s mode, a clock tick renders only the text that it changes", async (_mode, backup, expectedTime) => {
   await renderApp(await launchWithBackup(backup));
+  await finishPreloading();
   const useTextStyles = jest.spyOn(TextStyles, "useStyles");
-  await advanceTime(MINUTE_MS - SECOND_MS);
+  await advanceTime(MINUTE_MS - 2 * SECOND_MS);
   expect(useTextStyles).toHaveBeenCalledTimes(0);
   await advanceTime(2 * SECOND_MS);
   expect(screen.getByTestId("elapsed-time")).toHaveTextContent(expectedTime);

@@ -1,0 +1,96 @@
+import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PanResponder, StyleSheet, View, type ScrollView } from "react-native";
+import { HistoryLink } from "@/components/cravings/HistoryLink";
+import { Column, Icon, IconButton, Row, ScreenFrame, ScreenScroll, SegmentedControl } from "@/components/ui";
+import { Spacing } from "@/constants/layout";
+import { useAppContext, useAppState } from "@/hooks/useAppState";
+import { recordToolUse } from "@/store/episodeActions";
+import { CRAVING_TOOLS, type CravingTool } from "@/types/model";
+import { Countdown } from "./Countdown";
+import { CravingCurve } from "./CravingCurve";
+import { EpisodeDetailsRow } from "./EpisodeDetailsRow";
+import type { EpisodeProps } from "./episodeProps";
+import { HapticCues } from "./HapticCues";
+import { HelpfulTipsCard } from "./HelpfulTipsCard";
+import { MotivationCard } from "./MotivationCard";
+import { NotificationNotice } from "./NotificationNotice";
+import { SosActions } from "./SosActions";
+import { TOOL_ICONS } from "./toolIcons";
+import { ToolPanel } from "./ToolPanel";
+
+const SWIPE_DISTANCE = 60;
+
+const styles = StyleSheet.create({ toolbar: { paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs } });
+
+export function EpisodeView({ episode, onClose }: EpisodeProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const hasProfile = useAppState((state) => state.data !== null);
+  const hasTimer = episode.timerEndsAt !== null;
+  const [tool, setTool] = useState<CravingTool>(hasTimer ? "delay" : "breathe");
+  const scrollView = useRef<ScrollView>(null);
+  const swipeResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderRelease: (_event, { dy }) => dy > SWIPE_DISTANCE && onClose(),
+      }),
+    [onClose]
+  );
+
+  const selectTool = (nextTool: CravingTool): void => {
+    setTool(nextTool);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (nextTool === "tip") recordToolUse(context, nextTool);
+  };
+
+  const headerAction = (
+    <Row gap="md">
+      {hasTimer && tool !== "delay" && (
+        <Row gap="xs">
+          <Icon name="timer" size={18} color="primary" />
+          <Countdown variant="subheading" />
+        </Row>
+      )}
+      <IconButton round icon="x" label={t("common.close")} testID="sos-close" onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <ScreenFrame
+      title={t("sos.title")}
+      headerAction={headerAction}
+      headerGestures={swipeResponder.panHandlers}
+      footer={<SosActions episode={episode} onTimerStart={() => selectTool("delay")} onClose={onClose} />}
+    >
+      <HapticCues episode={episode} />
+      <View style={styles.toolbar}>
+        <SegmentedControl
+          asTabs
+          label={t("sos.toolsLabel")}
+          options={CRAVING_TOOLS.map((value) => ({
+            value,
+            label: t(`sos.tools.${value}`),
+            icon: TOOL_ICONS[value],
+            testID: `sos-tab-${value}`,
+          }))}
+          value={tool}
+          onSelect={selectTool}
+        />
+      </View>
+      <ScreenScroll ref={scrollView}>
+        <Column gap="sm">
+          <CravingCurve episode={episode} />
+          <ToolPanel episode={episode} tool={tool} />
+          {hasProfile && <MotivationCard trigger={episode.event.trigger} />}
+          <EpisodeDetailsRow episode={episode} />
+          {tool === "delay" && <NotificationNotice />}
+          {tool === "tip" && hasProfile && <HelpfulTipsCard />}
+          {hasProfile && <HistoryLink />}
+        </Column>
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
+import * as CravingCurveModule from "@/components/sos/CravingCurve";
+import { addResistedCraving } from "@/store/cravingActions";
+import { buildBackup, buildCraving } from "@/test/builders";
+import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
+import { launchWithBackup } from "@/test/TestApp";
+
+function buildBackupWithCravings(count) {
+  const cravingEvents = Array.from({ length: count }, (_, index) => buildCraving(`2027-01-02T1${index}:00:00.000Z`));
+  return buildBackup({ cravingEvents });
+}
+
+async function renderPreloadedApp() {
+  const app = await renderApp(await launchWithBackup(buildBackupWithCravings(4)));
+  await finishPreloading();
+  return app;
+}
+
+test("preloading renders SOS without showing, announcing or recording anything", async () => {
+  const app = await renderApp(await launchWithBackup());
+  const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve");
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
+    await advanceTime(20);
+    expect(screen.queryByTestId("craving-phase", { includeHiddenElements: true })).toBeNull();
+  }
+  expect(renderCurve).toHaveBeenCalled();
+  renderCurve.mockRestore();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(screen.queryByText("Did you smoke?")).toBeNull();
+  expect((await act(() => app.exportJson())).cravingEvents).toEqual([]);
+});
+
+test("SOS and the history have their figures in the first render, and the history counts the open craving", async () => {
+  await renderPreloadedApp();
+  fireEvent.press(screen.getByTestId("sos-open"));
+  expect(screen.getByText("You got through 4 of your last 4")).toBeOnTheScreen();
+  await advanceTime();
+  fireEvent.press(screen.getByTestId("cravings-open"));
+  expect(screen.getByTestId("craving-overall")).toHaveTextContent("4 of 4");
+  expect(screen.getAllByTestId("craving-row")).toHaveLength(5);
+  await advanceTime();
+});
+
+test.each([
+  ["a craving is added", (app) => app.runAction(addResistedCraving), "5 of 5"],
+  ["another backup is restored", (app) => app.restoreJson(buildBackupWithCravings(2)), "2 of 2"],
+])("after %s, the history never shows the preloaded figures", async (_change, changeCravings, expectedText) => {
+  const app = await renderPreloadedApp();
+  await act(() => changeCravings(app));
+  act(() => router.navigate("/cravings"));
+  expect(screen.queryByText("4 of 4")).toBeNull();
+  await advanceTime();
+  expect(screen.getByTestId("craving-overall")).toHaveTextContent(expectedText);
+});
+
+test("covering SOS and returning to it does not render its content again", async () => {
+  await renderPreloadedApp();
+  await pressElement(screen.getByTestId("sos-open"));
+  const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve");
+  await pressElement(screen.getByTestId("cravings-open"));
+  await pressElement(screen.getByLabelText("Back"));
+  expect(screen.getByTestId("craving-phase")).toHaveTextContent("Rising");
+  expect(renderCurve).not.toHaveBeenCalled();
+  renderCurve.mockRestore();
+});
