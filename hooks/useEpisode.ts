@@ -16,9 +16,8 @@ export function useOpenedEpisode(): EpisodeProgress | null | undefined {
     openEpisode(context);
     markOpened();
   }, [context]);
-  return useAppState(
-    useShallow(({ craving: { episode } }) => (isOpened ? episode && omitVisibility(episode) : undefined))
-  );
+  const progress = useAppState(useShallow(({ craving: { episode } }) => episode && omitVisibility(episode)));
+  return isOpened ? progress : undefined;
 }
 
 /**
