@@ -1,5 +1,5 @@
 import { RuleError } from "@/domain/errors";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 import { classifyError } from "@/services/errorCause";
 
@@ -7,9 +7,9 @@ export type FallbackError = "writeFailed" | "fileUnreadable" | "exportFailed" | 
 
 function describeFailure(error: unknown, fallback: FallbackError): string {
   const cause = classifyError(error);
-  return i18n.t("failure.message", {
-    outcome: i18n.t(`failure.outcome.${fallback}`),
-    advice: i18n.t(`failure.advice.${cause === "unknown" ? fallback : cause}`),
+  return t("failure.message", {
+    outcome: t(`failure.outcome.${fallback}`),
+    advice: t(`failure.advice.${cause === "unknown" ? fallback : cause}`),
   });
 }
 
@@ -20,7 +20,7 @@ export function describeError(error: unknown, fallback: FallbackError = "writeFa
     name,
     typeof value === "number" ? formatNumber(value) : value,
   ]);
-  return i18n.t(`errors.${error.code}`, { replace: Object.fromEntries(values), defaultValue: error.code });
+  return t(`errors.${error.code}`, { replace: Object.fromEntries(values), defaultValue: error.code });
 }
 
 export type ParseResult<Value> = { value: Value; error: null } | { value: null; error: string };

@@ -1,4 +1,4 @@
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { AppContext } from "@/store/appContext";
 import { showToast } from "@/store/overlayActions";
 import { describeError } from "./describeError";
@@ -8,7 +8,7 @@ export function showUndoToast(
   context: AppContext,
   message: string,
   undoChange: () => Promise<unknown>,
-  label: string = i18n.t("controls.undo")
+  label: string = t("controls.undo")
 ): void {
   const handleError = (error: unknown): void => {
     context.services.logger.logError("undoChange", error);

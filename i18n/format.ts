@@ -3,7 +3,7 @@ import { getCurrencyDigits } from "@/constants/currencies";
 import { CURRENCY_NAMES } from "@/content";
 import type { Instant, LocalDate, MinorUnits } from "@/types/model";
 import { getNumberLocale, has24HourClock, regionCode } from "./deviceLocale";
-import { i18n } from "./index";
+import { t } from "./index";
 
 const isMonthFirst = ["US", "CA", "PH"].includes(regionCode ?? "");
 const LONG_DATE = isMonthFirst ? "MMMM D" : "D MMMM";
@@ -82,5 +82,5 @@ export function formatDuration(durationMs: number): string {
     ["hours", 60],
   ] as const;
   const [unit, unitMinutes] = units.find(([, size]) => minutes >= 2 * size) ?? (["minutes", 1] as const);
-  return i18n.t(`common.duration.${unit}`, { count: Math.round(minutes / unitMinutes) });
+  return t(`common.duration.${unit}`, { count: Math.round(minutes / unitMinutes) });
 }

@@ -1,6 +1,5 @@
 import "./pluralRules";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import { isolateRightToLeftText } from "./bidi";
 import * as en from "./en";
 
@@ -10,12 +9,15 @@ declare module "i18next" {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: "en",
   resources: { en: { translation: { ...en } } },
   initAsync: false,
   // Every string is rendered as a text node, never as markup, so escaping only isolates right-to-left values.
   interpolation: { escape: isolateRightToLeftText },
 });
+
+/** The language never changes while the app runs, so components need no subscription to it. */
+export const { t } = i18n;

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { exactAlarms } from "./exactAlarms";
 import type { Notifier } from "./types";
 
@@ -10,7 +10,7 @@ const CHANNEL_ID = "default";
 async function createChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t("notifications.channelName"),
+    name: t("notifications.channelName"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -7,7 +7,7 @@ import { checkBackupSize, MIN_LOG_BYTE_COUNT, parseBackup, serializeBackup } fro
 import { getNow, toLocalDate } from "@/domain/calendar";
 import { NO_EPISODE } from "@/domain/cravingTimer";
 import { addDateToRanges } from "@/domain/unconfirmedDays";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { Backup, ProgressListener } from "@/types/backup";
 import type { DeviceState } from "@/types/model";
 import { getDatabase, requireData, type AppContext, type AppData } from "./appContext";
@@ -113,5 +113,5 @@ export async function eraseAllData(context: AppContext): Promise<void> {
   ]);
   const failures = results.filter((result) => result.status === "rejected");
   for (const { reason } of failures) logger.logError("eraseAllData", reason);
-  if (failures.length > 0) showToast(context, i18n.t("backup.eraseIncomplete"), "error");
+  if (failures.length > 0) showToast(context, t("backup.eraseIncomplete"), "error");
 }

@@ -8,7 +8,7 @@ import {
   REMINDER_DAY_COUNT,
   type ReminderSettings,
 } from "@/domain/reminders";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { Instant } from "@/types/model";
 import type { AppState } from "./appContext";
 import { selectTimerEndsAt, TIMER_NOTIFICATION_ID } from "./cravingState";
@@ -41,7 +41,7 @@ export const timerSource: NotificationSource<Instant> = {
   requiresDatabase: false,
   selectInput: selectTimerEndsAt,
   listRequests: (fireAt) => [
-    { id: TIMER_NOTIFICATION_ID, fireAt, ...i18n.t("notifications.delayTimer", { returnObjects: true }) },
+    { id: TIMER_NOTIFICATION_ID, fireAt, ...t("notifications.delayTimer", { returnObjects: true }) },
   ],
 };
 
@@ -53,8 +53,8 @@ export const goalSource: NotificationSource<{ fireAt: Instant; name: string }> =
     {
       id: GOAL_ID,
       fireAt,
-      title: i18n.t("notifications.goalDate.title"),
-      body: i18n.t("notifications.goalDate.body", { name }),
+      title: t("notifications.goalDate.title"),
+      body: t("notifications.goalDate.body", { name }),
     },
   ],
 };
@@ -68,7 +68,7 @@ export const reminderSource: NotificationSource<ReminderSettings> = {
     return { today: date, time: data.profile.reminderTime, isTodaySmokeFree: status === "smokeFree" };
   },
   listRequests(settings) {
-    const content = i18n.t("notifications.dailyReminder", { returnObjects: true });
+    const content = t("notifications.dailyReminder", { returnObjects: true });
     return listReminders(settings).map(({ slotIndex, fireAt }) => ({
       id: REMINDER_IDS[slotIndex],
       fireAt,
@@ -99,8 +99,8 @@ export const milestoneSource: NotificationSource<{
       return {
         id: MILESTONE_IDS[index],
         fireAt,
-        title: i18n.t("notifications.milestone.title", { offsetLabel }),
-        body: i18n.t(`notifications.milestone.${isRestarted ? "bodyAfterSlip" : "body"}`, { title }),
+        title: t("notifications.milestone.title", { offsetLabel }),
+        body: t(`notifications.milestone.${isRestarted ? "bodyAfterSlip" : "body"}`, { title }),
       };
     }),
 };

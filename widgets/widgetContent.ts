@@ -1,4 +1,4 @@
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatDatePart } from "@/i18n/format";
 import type { LocalDate } from "@/types/model";
 import type { WidgetSnapshot } from "@/types/widget";
@@ -22,20 +22,20 @@ export function buildWidgetContent(
 ): WidgetContent {
   const count = date === snapshotDate ? snapshotCount : 0;
   const isSmokeFree = date === snapshotDate && snapshot.isSmokeFree;
-  const formatCaption = (day: string): string => (isSmokeFree ? i18n.t("widgets.markedDay", { day }) : day);
+  const formatCaption = (day: string): string => (isSmokeFree ? t("widgets.markedDay", { day }) : day);
   return {
     ...snapshot,
     isSmokeFree,
     count: String(count),
     weekday: formatCaption(formatDatePart(date, "weekday")),
-    countLabel: i18n.t("widgets.countLabel", {
-      status: isSmokeFree ? i18n.t("widgets.marked") : i18n.t("common.cigarettes", { count }),
+    countLabel: t("widgets.countLabel", {
+      status: isSmokeFree ? t("widgets.marked") : t("common.cigarettes", { count }),
       date: formatDate(date, "full"),
     }),
-    todayLabel: formatCaption(i18n.t("widgets.today")),
-    todayCountLabel: isSmokeFree ? i18n.t("widgets.marked") : i18n.t("widgets.todayCount", { count }),
-    logLabel: i18n.t("widgets.log"),
-    smokeFreeLabel: i18n.t(isSmokeFree ? "widgets.marked" : "widgets.smokeFree"),
-    sosLabel: i18n.t("widgets.sos"),
+    todayLabel: formatCaption(t("widgets.today")),
+    todayCountLabel: isSmokeFree ? t("widgets.marked") : t("widgets.todayCount", { count }),
+    logLabel: t("widgets.log"),
+    smokeFreeLabel: t(isSmokeFree ? "widgets.marked" : "widgets.smokeFree"),
+    sosLabel: t("widgets.sos"),
   };
 }

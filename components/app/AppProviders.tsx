@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
-import { I18nextProvider } from "react-i18next";
 import { Appearance, Platform, useColorScheme } from "react-native";
 import { Palettes } from "@/constants/colors";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
@@ -9,7 +8,6 @@ import { StoreContext, useAppState } from "@/hooks/useAppState";
 import { ReducedMotionContext, useSystemReducedMotion } from "@/hooks/useReducedMotion";
 import { ColorSchemeContext } from "@/hooks/useTheme";
 import { useToastLifecycle } from "@/hooks/useToastLifecycle";
-import { i18n } from "@/i18n";
 import type { AppContext } from "@/store/appContext";
 
 function ColorSchemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -41,11 +39,10 @@ export function AppProviders({ context, children }: { context: AppContext; child
   return (
     <StoreContext value={context}>
       <LifecycleObserver />
-      <I18nextProvider i18n={i18n}>
-        <ReducedMotionContext value={useSystemReducedMotion()}>
-          <ColorSchemeProvider>{children}</ColorSchemeProvider>
-        </ReducedMotionContext>
-      </I18nextProvider>
+
+      <ReducedMotionContext value={useSystemReducedMotion()}>
+        <ColorSchemeProvider>{children}</ColorSchemeProvider>
+      </ReducedMotionContext>
     </StoreContext>
   );
 }

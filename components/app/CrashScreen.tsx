@@ -1,14 +1,13 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ExportRow } from "@/components/backup/ExportRow";
 import { ErrorLogRow } from "@/components/failure/ErrorLogRow";
 import { Button, Card, EmptyState, Screen } from "@/components/ui";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { AppColumn } from "./AppColumn";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const { t } = useTranslation();
   const hasData = useAppState((state) => state.data !== null);
   const { logger } = useAppContext().services;
   useEffect(() => logger.logError("render", error), [logger, error]);

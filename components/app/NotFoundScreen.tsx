@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Screen } from "@/components/ui";
 import { useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 export function NotFoundScreen(): ReactNode {
-  const { t } = useTranslation();
   const hasProfile = useAppState((state) => state.data !== null);
   return (
     <Screen title={t("common.appName")}>

@@ -1,15 +1,14 @@
 import { useCallback, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorLogRow } from "@/components/failure/ErrorLogRow";
 import { SosScreen } from "@/components/sos/SosScreen";
 import { Button, Card, Dialog, EmptyState, Screen } from "@/components/ui";
 import type { DatabaseOpenFailure } from "@/db/database";
 import { useAction } from "@/hooks/useAction";
 import { useBackAction } from "@/hooks/useBackAction";
+import { t } from "@/i18n";
 import { loadApp, replaceCorruptDatabase } from "@/store/lifecycleActions";
 
 function QuarantineButton(): ReactNode {
-  const { t } = useTranslation();
   const replace = useAction(replaceCorruptDatabase);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -31,7 +30,6 @@ function QuarantineButton(): ReactNode {
 
 /** Explains why the database did not open. No navigator is mounted, so it renders SOS itself. */
 export function StartupFailureScreen({ failure }: { failure: DatabaseOpenFailure }): ReactNode {
-  const { t } = useTranslation();
   const retry = useAction(loadApp);
   const [isSosOpen, setIsSosOpen] = useState(false);
   const closeSos = useCallback(() => setIsSosOpen(false), []);

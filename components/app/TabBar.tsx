@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ReadyCountBadge } from "@/components/recovery/ReadyCountBadge";
 import { SosButton } from "@/components/sos/SosButton";
 import { Icon, Row, Text, Touchable } from "@/components/ui";
 import { SheetUnderlay } from "@/components/ui/sheet/SheetUnderlay";
+import { t } from "@/i18n";
 import { useStyles } from "./TabBar.styles";
 
 const TABS = [
@@ -22,7 +22,6 @@ interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
 }
 
 const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabButtonProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? "primary" : "onSurfaceVariant";
   return (
@@ -53,7 +52,6 @@ const SosDock = memo(function SosDock(): ReactNode {
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <SheetUnderlay role="navigation" aria-label={t("common.navigation")}>

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Dialog, ErrorMessage, LiveText, Notice } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { eraseAllData, exportBackup } from "@/store/backupActions";
 import { hideToast } from "@/store/overlayActions";
 import { TransferProgress } from "./TransferProgress";
 
 function ExportOffer(): ReactNode {
-  const { t } = useTranslation();
   const exportAction = useAction(exportBackup, { fallbackError: "exportFailed" });
   const [percent, setPercent] = useState(0);
   return (
@@ -28,7 +27,6 @@ function ExportOffer(): ReactNode {
 
 /** Two steps in one `Dialog`, because iOS cannot present a modal while it is dismissing another. */
 export function EraseDialog({ onCancel }: { onCancel(): void }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const erase = useAction(eraseAllData, { repeat: "once" });
   const [isFinalStep, setIsFinalStep] = useState(false);

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui";
+import { t } from "@/i18n";
 import { EraseDialog } from "./EraseDialog";
 
 export function EraseRow(): ReactNode {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

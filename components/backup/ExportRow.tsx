@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorMessage, ListRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { exportBackup, saveBackup } from "@/store/backupActions";
 import { showToast } from "@/store/overlayActions";
 import { TransferProgress } from "./TransferProgress";
 
 /** Adds a second row where the platform can also save the file to a directory. */
 export function ExportRow(): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const [percent, setPercent] = useState(0);
   const exportAction = useAction(exportBackup, { fallbackError: "exportFailed" });

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog, Notice } from "@/components/ui";
 import { openTabUnlessRetained } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { restoreBackup } from "@/store/backupActions";
 import { showToast } from "@/store/overlayActions";
@@ -11,7 +11,6 @@ import type { Backup } from "@/types/backup";
 import { TransferProgress } from "./TransferProgress";
 
 export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const replacesData = useAppState((state) => state.data !== null);
   const restore = useAction(restoreBackup, { repeat: "once" });

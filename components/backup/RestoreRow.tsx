@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ErrorMessage, ListRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { pickBackup } from "@/store/backupActions";
 import type { Backup } from "@/types/backup";
 import { RestoreDialog } from "./RestoreDialog";
 
 /** `onErrorLayout` is called once an error message has taken its space below the row. */
 export function RestoreRow({ onErrorLayout }: { onErrorLayout?: () => void }): ReactNode {
-  const { t } = useTranslation();
   // Not every browser reports a cancelled picker, so a pending pick must not block the next one.
   const pick = useAction(pickBackup, { repeat: "queue", fallbackError: "fileUnreadable" });
   const [isReading, setIsReading] = useState(false);

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, LinearProgress, Row, Text } from "@/components/ui";
+import { t } from "@/i18n";
 
 export function TransferProgress({ label, percent }: { label: string; percent: number }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Column gap="xs" testID="backup-progress">
       <LinearProgress label={label} percent={percent} />

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage, LiveText, PromptCard } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { saveCopingPlan } from "@/store/copingActions";
 import type { Trigger } from "@/types/model";
 import { PlanSuggestions } from "./PlanSuggestions";
@@ -16,7 +16,6 @@ interface CopingPlanOfferProps {
 
 /** Offers a coping plan for `trigger`, and confirms the one adopted. Renders nothing if `trigger` already had one. */
 export function CopingPlanOffer({ trigger, onNavigate }: CopingPlanOfferProps): ReactNode {
-  const { t } = useTranslation();
   const planText = useCopingPlanText(trigger);
   const save = useAction(saveCopingPlan);
   const [adoptedText, setAdoptedText] = useState<string>();

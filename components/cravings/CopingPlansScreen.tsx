@@ -1,18 +1,17 @@
 import type { ReactNode } from "react";
 import { useForm, useFormContext, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Card, Section, Text } from "@/components/ui";
 import { FormScreen, TextField } from "@/components/ui/form";
 import { parseNote } from "@/domain/inputs";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { saveCopingPlans, type CopingPlansInput } from "@/store/copingActions";
 import { TRIGGERS, type Trigger } from "@/types/model";
 import { PlanSuggestions } from "./PlanSuggestions";
 
 /** The field for one trigger's plan, with suggestions while it is empty. */
 function PlanCard({ trigger }: { trigger: Trigger }): ReactNode {
-  const { t } = useTranslation();
   const { control, setValue } = useFormContext<CopingPlansInput>();
   const isEmpty = useWatch({ control, name: trigger }) === "";
   return (
@@ -33,7 +32,6 @@ function PlanCard({ trigger }: { trigger: Trigger }): ReactNode {
 
 /** Edits the reason for quitting and the coping plans. The plan for `firstTrigger` is listed first. */
 export function CopingPlansScreen({ firstTrigger }: { firstTrigger?: string }): ReactNode {
-  const { t } = useTranslation();
   const quitReason = useAppData((data) => data.profile.quitReason);
   const copingPlans = useAppData((data) => data.copingPlans);
   const save = useAction(saveCopingPlans, { repeat: "once" });

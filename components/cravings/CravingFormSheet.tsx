@@ -1,6 +1,5 @@
 import { router, type Href } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TriggerChips } from "@/components/log/TriggerChips";
 import { IntensityScale } from "@/components/sos/IntensityScale";
 import { Button, ChipGroup, Notice } from "@/components/ui";
@@ -15,6 +14,7 @@ import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useClock, useToday } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { formatTime } from "@/i18n/format";
 import { deleteCraving, editCraving, restoreCraving } from "@/store/cravingActions";
 import { loadCraving, type CravingWithLog } from "@/store/cravingQueries";
@@ -22,7 +22,6 @@ import { describeCravingTime } from "./cravingLabels";
 import { buildLogHref } from "./logHref";
 
 function CravingForm({ event, log }: CravingWithLog): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const save = useAction(editCraving, { repeat: "once" });
   const remove = useAction(deleteCraving, { repeat: "once" });
@@ -105,7 +104,6 @@ function CravingForm({ event, log }: CravingWithLog): ReactNode {
 
 /** Answers, edits or deletes the craving with `cravingId`. */
 export function CravingFormSheet({ cravingId }: { cravingId: string }): ReactNode {
-  const { t } = useTranslation();
   const { status, value } = useQuery(loadCraving, { argument: cravingId });
   if (status === "loading") return null;
   if (value) return <CravingForm key={value.event.id} {...value} />;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { BelowFold, Button, Card, EmptyState, ErrorMessage, QueryView, Screen, Section } from "@/components/ui";
 import { playHaptic } from "@/hooks/haptics";
 import { goBack } from "@/hooks/navigation";
@@ -7,6 +6,7 @@ import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
 import { useCravingHistory } from "@/hooks/useCravingQueries";
+import { t } from "@/i18n";
 import { addResistedCraving, deleteCraving } from "@/store/cravingActions";
 import type { CravingHistory } from "@/store/cravingQueries";
 import { CravingPatternsCard } from "./CravingPatternsCard";
@@ -17,7 +17,6 @@ import { CravingTrendCard } from "./CravingTrendCard";
 const PAGE_ROW_COUNT = 25;
 
 function AddCravingButton(): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const add = useAction(addResistedCraving);
   const addCraving = async (): Promise<void> => {
@@ -35,7 +34,6 @@ function AddCravingButton(): ReactNode {
 }
 
 function HistorySections({ totals, trend, events, onShowMore }: CravingHistory & { onShowMore(): void }): ReactNode {
-  const { t } = useTranslation();
   if (events.length === 0) {
     return <EmptyState icon="waves" title={t("cravings.emptyTitle")} body={t("cravings.emptyBody")} />;
   }
@@ -61,7 +59,6 @@ function HistorySections({ totals, trend, events, onShowMore }: CravingHistory &
 }
 
 export function CravingHistoryScreen(): ReactNode {
-  const { t } = useTranslation();
   const [extraRowCount, setExtraRowCount] = useState(0);
   const query = useCravingHistory(extraRowCount);
   return (

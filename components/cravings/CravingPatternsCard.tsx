@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, Column, Icon, QueryView, Row, Section, Text, type IconName } from "@/components/ui";
 import { TOOL_ICONS } from "@/components/sos/toolIcons";
 import type { CravingPatterns } from "@/domain/cravingStats";
 import { useCravingQuery } from "@/hooks/useCravingQueries";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 import { loadCravingPatterns } from "@/store/cravingQueries";
 
@@ -27,7 +27,6 @@ function PatternRow({ icon, value, basis, testID }: PatternRowProps): ReactNode 
 }
 
 function PatternList({ eventCount, firstCheck, intensity, tools, mostFrequentDayParts }: CravingPatterns): ReactNode {
-  const { t } = useTranslation();
   if (!firstCheck && !intensity && !mostFrequentDayParts && tools.length === 0) {
     return <Text variant="caption">{t("cravings.patterns.missing")}</Text>;
   }

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon, ListRow, type IconName, type Tone } from "@/components/ui";
 import { useToday } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatTime } from "@/i18n/format";
 import type { CravingEvent } from "@/types/model";
 import { describeCravingDetails, describeCravingTime } from "./cravingLabels";
@@ -20,7 +20,6 @@ interface CravingRowProps {
 
 /** A row for a `Card` with `list`. It opens the sheet that answers, edits or deletes `event`. */
 export const CravingRow = memo(function CravingRow({ event, showsDate = true }: CravingRowProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const time = showsDate ? describeCravingTime(event, today) : formatTime(event.at);
   const outcome = event.smoked === null ? "unanswered" : event.smoked ? "smoked" : "resisted";

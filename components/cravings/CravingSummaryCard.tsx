@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { HeroCard, Text } from "@/components/ui";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 import type { CravingHistory } from "@/store/cravingQueries";
 
 /** Leads with the cravings answered No, or with all recorded cravings while there is no such answer. */
 export function CravingSummaryCard({ totals, trend }: Pick<CravingHistory, "totals" | "trend">): ReactNode {
-  const { t } = useTranslation();
   const { resistedCount, answeredCount, eventCount } = totals;
   const week = t("cravings.summary.week", { count: trend.weekCount });
   return (

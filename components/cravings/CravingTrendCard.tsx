@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Column, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import type { CravingTrend } from "@/domain/cravingStats";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 
 const MAX_BAR_HEIGHT = 88;
@@ -20,7 +20,6 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 export function CravingTrendCard({ days }: Pick<CravingTrend, "days">): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const scaleCount = Math.max(MIN_SCALE_COUNT, ...days.map(({ count }) => count ?? 0));
   const label = days

@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon, Row, Text, Touchable } from "@/components/ui";
 import { MIN_SAMPLE_COUNT } from "@/domain/cravingStats";
 import { useCravingHistory } from "@/hooks/useCravingQueries";
+import { t } from "@/i18n";
 
 /** The outcome of the latest cravings, as a link to the history. */
 export function HistoryLink({ onNavigate }: { onNavigate?: () => void }): ReactNode {
-  const { t } = useTranslation();
   const counts = useCravingHistory().value?.recentOutcomes;
   // "0 of your last 3" would discourage during a craving. The history screen still shows it.
   const showsCounts = counts && counts.answeredCount >= MIN_SAMPLE_COUNT && counts.resistedCount > 0;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, Icon, Text, Touchable } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import type { Trigger } from "@/types/model";
 
 const useStyles = createStylesHook((colors) => ({
@@ -22,7 +22,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** The bundled coping plans for `trigger`, each as a button. */
 export function PlanSuggestions({ trigger, onSelect }: { trigger: Trigger; onSelect(text: string): void }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Column gap="sm">

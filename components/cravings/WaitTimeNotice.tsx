@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { getWaitedMinutes } from "@/domain/cravingEvent";
 import { useCravingQuery } from "@/hooks/useCravingQueries";
+import { t } from "@/i18n";
 import { loadCraving } from "@/store/cravingQueries";
 
 /** Says how long the user waited during the craving with `cravingId`. Renders nothing below one minute. */
 export function WaitTimeNotice({ cravingId }: { cravingId: string }): ReactNode {
-  const { t } = useTranslation();
   const event = useCravingQuery(loadCraving, cravingId).value?.event;
   const count = event ? getWaitedMinutes(event) : 0;
   return count > 0 && <Notice icon="timer" tone="primary" message={t("followUp.heldOff", { count })} />;

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text, TONES, Touchable } from "@/components/ui";
 import { useTheme } from "@/hooks/useTheme";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatDatePart } from "@/i18n/format";
 import type { LocalDate } from "@/types/model";
 import { getStatusBadge, type StatusKey } from "./dayLabels";
@@ -42,7 +42,7 @@ export const CalendarDay = memo(function CalendarDay({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={i18n.t(isToday ? "day.calendar.todayLabel" : "day.calendar.dayLabel", {
+      aria-label={t(isToday ? "day.calendar.todayLabel" : "day.calendar.dayLabel", {
         date: formatDate(date, "full"),
         status: label,
       })}

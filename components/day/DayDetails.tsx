@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ShieldDenialCard } from "@/components/shield/ShieldDenialCard";
 import { ShieldOfferCard } from "@/components/shield/ShieldOfferCard";
 import { Badge, Button, Column, ErrorMessage, Row, Text } from "@/components/ui";
@@ -7,6 +6,7 @@ import { canMarkDay } from "@/domain/dayMarks";
 import { listAnswerDates } from "@/domain/quitAttempts";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { undoDayAnswer } from "@/store/dayActions";
 import type { DayRecord } from "@/types/history";
@@ -29,7 +29,6 @@ function DayQuestion({ date }: { date: LocalDate }): ReactNode {
 
 /** Withdraws the answer that made `date` untracked, which reopens its question. */
 function ChangeAnswerButton({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
   const history = useAppData((data) => data.history);
   const undo = useAction(undoDayAnswer);
   return (
@@ -41,7 +40,6 @@ function ChangeAnswerButton({ date }: { date: LocalDate }): ReactNode {
 }
 
 export function DayDetails({ day }: { day: DayRecord }): ReactNode {
-  const { t } = useTranslation();
   const { date, count, isExcluded, isMarked, isUnconfirmed, shieldDenial } = day;
   const statusKey = getStatusKey(day);
   const explanation = t(`day.explanation.${isExcluded ? "excluded" : statusKey}`);

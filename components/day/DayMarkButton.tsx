@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage } from "@/components/ui";
 import { playHaptic } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { setDayMark } from "@/store/dayActions";
 import type { DayRecord } from "@/types/history";
 
 export function DayMarkButton({ day: { date, isMarked } }: { day: DayRecord }): ReactNode {
-  const { t } = useTranslation();
   const mark = useAction(setDayMark);
   const toggleMark = async (): Promise<void> => {
     if ((await mark.run(!isMarked, date)) && !isMarked) playHaptic("success");

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useCallback, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Button, ScreenFrame, ScreenScroll } from "@/components/ui";
 import { getEarliest, getStartOfMonth } from "@/domain/calendar";
@@ -9,6 +8,7 @@ import { parseCalendarDate } from "@/domain/monthCalendar";
 import { tryParse } from "@/hooks/describeError";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { LocalDate } from "@/types/model";
 import { DayDetails } from "./DayDetails";
 import { EndedAttempts } from "./EndedAttempts";
@@ -17,7 +17,6 @@ import { MonthCalendar } from "./MonthCalendar";
 
 /** `initialDate` is an unchecked link parameter. One outside the calendar opens today. */
 export function DayScreen({ initialDate }: { initialDate: string }): ReactNode {
-  const { t } = useTranslation();
   const history = useAppData((data) => data.history);
   const summary = useAppData((data) => data.summary);
   const today = summary.today.date;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { CravingRow } from "@/components/cravings/CravingRow";
 import { LogRow } from "@/components/log/LogRow";
 import { ReflectionRow } from "@/components/shield/ReflectionRow";
@@ -8,6 +7,7 @@ import { buildTimeline, findReflectionAttempt, type TimelineItem } from "@/domai
 import { useAppData } from "@/hooks/useAppState";
 import { useCravingQuery } from "@/hooks/useCravingQueries";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { loadCravingsByDate } from "@/store/cravingQueries";
 import { loadLogsByDate } from "@/store/queries";
 import type { DayRecord } from "@/types/history";
@@ -17,7 +17,6 @@ const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 50;
 
 function TimelineCard({ day, items }: { day: DayRecord; items: TimelineItem[] }): ReactNode {
-  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   const rows = items.slice(0, rowCount).map(({ kind, record }) => {

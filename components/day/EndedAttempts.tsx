@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow, Section } from "@/components/ui";
 import { listEndedAttempts } from "@/domain/quitAttempts";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { LocalDate } from "@/types/model";
 import { describeDateRange } from "./dayLabels";
 
@@ -12,7 +12,6 @@ interface EndedAttemptsProps {
 }
 
 export const EndedAttempts = memo(function EndedAttempts({ onSelect }: EndedAttemptsProps): ReactNode {
-  const { t } = useTranslation();
   const periods = useAppData((data) => data.history.periods);
   const summary = useAppData((data) => data.summary);
   const attempts = listEndedAttempts(periods, summary);

@@ -1,12 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "@/components/ui";
+import { t } from "@/i18n";
 import { useMisdatedRecords } from "./useMisdatedRecords";
 
 /** Links to the records whose dates disagree with the device's. Renders nothing without any. */
 export function FutureEntriesCard(): ReactNode {
-  const { t } = useTranslation();
   return (
     useMisdatedRecords() && (
       <Card list>

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { LogRow } from "@/components/log/LogRow";
 import { Button, Card, Dialog, EmptyState, PromptCard, QueryView, Screen, Section, Text } from "@/components/ui";
 import type { MisdatedRecords } from "@/domain/misdatedRecords";
@@ -7,6 +6,7 @@ import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useToday } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { formatDate, formatDatePart } from "@/i18n/format";
 import { loadLogsByDates } from "@/store/dayQueries";
 import { deleteMisdatedRecords } from "@/store/logActions";
@@ -16,7 +16,6 @@ import { useMisdatedRecords } from "./useMisdatedRecords";
 const DATES_PER_PAGE = 3;
 
 function MisdatedLogs({ entryDates }: { entryDates: LocalDate[] }): ReactNode {
-  const { t } = useTranslation();
   const [dateCount, setDateCount] = useState(DATES_PER_PAGE);
   const dates = useMemo(() => entryDates.slice(0, dateCount), [entryDates, dateCount]);
   const query = useQuery(loadLogsByDates, { argument: dates });
@@ -44,7 +43,6 @@ function MisdatedLogs({ entryDates }: { entryDates: LocalDate[] }): ReactNode {
 }
 
 function DeleteAllButton({ records, todayText }: { records: MisdatedRecords; todayText: string }): ReactNode {
-  const { t } = useTranslation();
   const remove = useAction(deleteMisdatedRecords);
   const [isConfirming, setIsConfirming] = useState(false);
   const { cigaretteCount, markCount } = records;
@@ -75,7 +73,6 @@ function DeleteAllButton({ records, todayText }: { records: MisdatedRecords; tod
 }
 
 export function MisdatedScreen(): ReactNode {
-  const { t } = useTranslation();
   const records = useMisdatedRecords();
   const todayText = formatDatePart(useToday(), "dateWithYear");
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Card, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
 import { Field, TemporalInput } from "@/components/ui/form";
@@ -14,6 +13,7 @@ import {
 import { tryParse } from "@/hooks/describeError";
 import { useAppData } from "@/hooks/useAppState";
 import { useResistedCount } from "@/hooks/useCravingQueries";
+import { t } from "@/i18n";
 import { getFirstWeekday } from "@/i18n/deviceLocale";
 import { formatDatePart, formatNumber } from "@/i18n/format";
 import type { DayRecord } from "@/types/history";
@@ -36,7 +36,6 @@ interface MonthCalendarProps extends SelectionProps {
 }
 
 function DateField({ selectedDate, onSelectDate }: SelectionProps): ReactNode {
-  const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
   const [rejected, setRejected] = useState<{ text: string; error: string; selectedDate: LocalDate } | null>(null);
   const invalid = rejected?.selectedDate === selectedDate ? rejected : null;
@@ -56,7 +55,6 @@ function DateField({ selectedDate, onSelectDate }: SelectionProps): ReactNode {
 
 /** `days` are one month's records up to today. */
 function MonthSummary({ days }: { days: DayRecord[] }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const cravings = useResistedCount(days[0].date, days[days.length - 1].date) ?? 0;
   const counts = Object.entries({ ...countMonthTotals(days), cravings }) as [keyof MonthCounts | "cravings", number][];
@@ -73,7 +71,6 @@ function MonthSummary({ days }: { days: DayRecord[] }): ReactNode {
 }
 
 export function MonthCalendar({ month, onChangeMonth, selectedDate, onSelectDate }: MonthCalendarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < MIN_INSET_WIDTH;
   const history = useAppData((data) => data.history);

@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage, PromptCard, Row } from "@/components/ui";
+import { t } from "@/i18n";
 import { describeDateRange } from "./dayLabels";
 import { RelapseDialog } from "./RelapseDialog";
 import { useDayAnswer, type QuestionProps } from "./useDayAnswer";
 
 /** Asks whether `dates`, one unconfirmed run of a quit period, were smoke-free. */
 export function QuitQuestion({ dates, testID }: QuestionProps): ReactNode {
-  const { t } = useTranslation();
   const answer = useDayAnswer(dates);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (

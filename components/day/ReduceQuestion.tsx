@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LogEffectNotice } from "@/components/log/LogEffectNotice";
 import { Button, ErrorMessage, PromptCard, Row } from "@/components/ui";
@@ -11,7 +10,7 @@ import { previewEstimates } from "@/domain/logPreview";
 import { getSuggestedEstimate } from "@/domain/unconfirmedDays";
 import { tryParse } from "@/hooks/describeError";
 import { useAppData } from "@/hooks/useAppState";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatDatePart } from "@/i18n/format";
 import type { LocalDate } from "@/types/model";
 import { useDayAnswer, type QuestionProps } from "./useDayAnswer";
@@ -23,8 +22,8 @@ function describeQuestion(dates: LocalDate[], today: LocalDate): { title: string
   const [firstDate, lastDate] = [dates[0], dates[dates.length - 1]];
   if (dates.length > 1) {
     return {
-      title: i18n.t("dayQuestion.reduce.titleForDates", { count: dates.length }),
-      body: i18n.t("dayQuestion.reduce.bodyForDates", {
+      title: t("dayQuestion.reduce.titleForDates", { count: dates.length }),
+      body: t("dayQuestion.reduce.bodyForDates", {
         firstDate: formatDate(firstDate, "short"),
         lastDate: formatDate(lastDate, "short"),
       }),
@@ -32,14 +31,12 @@ function describeQuestion(dates: LocalDate[], today: LocalDate): { title: string
   }
   const daysAgo = countDaysBetween(firstDate, today);
   const date = daysAgo < 7 ? formatDatePart(firstDate, "weekdayName") : formatDate(firstDate);
-  const title =
-    daysAgo === 1 ? i18n.t("dayQuestion.reduce.titleForYesterday") : i18n.t("dayQuestion.reduce.title", { date });
-  return { title, body: i18n.t("dayQuestion.reduce.body") };
+  const title = daysAgo === 1 ? t("dayQuestion.reduce.titleForYesterday") : t("dayQuestion.reduce.title", { date });
+  return { title, body: t("dayQuestion.reduce.body") };
 }
 
 /** Asks how many cigarettes were smoked on each of the unconfirmed `dates` of reduce periods. */
 export function ReduceQuestion({ dates, testID }: QuestionProps): ReactNode {
-  const { t } = useTranslation();
   const history = useAppData((data) => data.history);
   const summary = useAppData((data) => data.summary);
   const answer = useDayAnswer(dates);

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeRetainedTotals } from "@/components/profile/changeLabels";
 import { Dialog, Row } from "@/components/ui";
 import { Field, TemporalInput } from "@/components/ui/form";
@@ -9,6 +8,7 @@ import { parseRunRelapseDate } from "@/domain/unconfirmedDays";
 import { tryParse } from "@/hooks/describeError";
 import { useAppData } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { loadRelapseSummary } from "@/store/dayQueries";
 import type { LocalDate } from "@/types/model";
@@ -16,7 +16,6 @@ import { useDayAnswer } from "./useDayAnswer";
 
 /** Asks on which of `dates` smoking began again. Its title gives the totals that remain with that answer. */
 export function RelapseDialog({ dates, onCancel }: { dates: LocalDate[]; onCancel(): void }): ReactNode {
-  const { t } = useTranslation();
   const answer = useDayAnswer(dates);
   const isCurrent = useAppData(({ summary }) => isRunCurrent(summary, dates));
   const [dateText, setDateText] = useState(dates[0]);

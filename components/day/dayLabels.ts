@@ -1,5 +1,5 @@
 import type { BadgeProps } from "@/components/ui";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import type { DayRecord, DayStatus } from "@/types/history";
 import type { LocalDate } from "@/types/model";
@@ -25,16 +25,16 @@ export function getStatusKey({ status, period, isUnconfirmed }: DayRecord): Stat
 }
 
 export function getStatusBadge(statusKey: StatusKey): Required<BadgeProps> {
-  return { ...STATUS_APPEARANCE[statusKey], label: i18n.t(`day.status.${statusKey}`) };
+  return { ...STATUS_APPEARANCE[statusKey], label: t(`day.status.${statusKey}`) };
 }
 
 export function describeDayCount({ count, target }: DayRecord): string {
-  return target === null ? i18n.t("common.cigarettes", { count }) : i18n.t("day.countOfTarget", { count, target });
+  return target === null ? t("common.cigarettes", { count }) : t("day.countOfTarget", { count, target });
 }
 
 export function describeDateRange(firstDate: LocalDate, lastDate: LocalDate): string {
   if (firstDate === lastDate) return formatDate(firstDate, "short");
-  return i18n.t("day.dateRange", {
+  return t("day.dateRange", {
     firstDate: formatDate(firstDate, "short"),
     lastDate: formatDate(lastDate, "short"),
   });

@@ -1,6 +1,6 @@
 import { toLocalDate, toTimeOfDay } from "@/domain/calendar";
 import { listPendingShares } from "@/domain/pendingShares";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatMoney, formatTime } from "@/i18n/format";
 import type { AppData } from "@/store/appContext";
 
@@ -8,14 +8,14 @@ import type { AppData } from "@/store/appContext";
 export function describeMark({ summary, goalFunding }: AppData): string {
   const { nextCreditAt, today, currency } = summary;
   const shares = listPendingShares(summary, goalFunding).map(({ goalName, amount }, index) =>
-    i18n.t(`day.share.${goalName !== null ? "goal" : index > 0 ? "remainder" : "savings"}`, {
+    t(`day.share.${goalName !== null ? "goal" : index > 0 ? "remainder" : "savings"}`, {
       goalName: goalName ?? "",
       amount: formatMoney(amount, currency),
     })
   );
-  if (shares.length === 0) return i18n.t("day.marked");
+  if (shares.length === 0) return t("day.marked");
   const creditDay = toLocalDate(nextCreditAt) === today.date ? "today" : "tomorrow";
-  return i18n.t(`day.markedWithCredit.${toTimeOfDay(nextCreditAt) === "00:00" ? "midnight" : creditDay}`, {
+  return t(`day.markedWithCredit.${toTimeOfDay(nextCreditAt) === "00:00" ? "midnight" : creditDay}`, {
     time: formatTime(nextCreditAt),
     shares: shares.join(", "),
   });

@@ -1,7 +1,7 @@
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction, type ActionState } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { saveDayAnswer, undoDayAnswer, type DayAnswer } from "@/store/dayActions";
 import type { LocalDate } from "@/types/model";
 
@@ -21,7 +21,7 @@ export function useDayAnswer(dates: LocalDate[]): DayAnswerAction {
   const save = useAction(saveDayAnswer);
   const run = async (answer: DayAnswer): Promise<boolean> => {
     if (!(await save.run(dates, answer))) return false;
-    const message = i18n.t(`dayQuestion.saved.${answer.type}`, { count: dates.length });
+    const message = t(`dayQuestion.saved.${answer.type}`, { count: dates.length });
     showUndoToast(context, message, () => undoDayAnswer(context, dates));
     return true;
   };

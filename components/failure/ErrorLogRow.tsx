@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorMessage, ListRow } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { shareErrorLog } from "@/store/errorLogActions";
 
 export function ErrorLogRow(): ReactNode {
-  const { t } = useTranslation();
   const share = useAction(shareErrorLog, { fallbackError: "exportFailed" });
   return (
     <>

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { Badge, Card, Column, Icon, IconTile, LinearProgress, ListRow, Row, Text, Touchable } from "@/components/ui";
 import { getGoalIcon, type GoalIcon } from "@/domain/goalIcons";
 import { useAppData } from "@/hooks/useAppState";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import type { AppData } from "@/store/appContext";
 import { describeEstimate, describeQuarter, describeSetback } from "./goalLabels";
@@ -39,13 +38,12 @@ function selectLastReachedGoal({ goalFunding, summary }: AppData): GoalLabels | 
   const progress = goalFunding.goals.filter(({ status }) => status === "reached").at(-1);
   if (!progress) return null;
   const detail = progress.isUnconfirmed
-    ? i18n.t("goals.awaitingConfirmation")
-    : i18n.t("goals.readyToBuy", { amount: formatMoney(progress.target, summary.currency) });
+    ? t("goals.awaitingConfirmation")
+    : t("goals.readyToBuy", { amount: formatMoney(progress.target, summary.currency) });
   return { icon: getGoalIcon(progress.goal), name: progress.goal.name, detail };
 }
 
 function ReachedGoal({ icon, name, detail }: GoalLabels): ReactNode {
-  const { t } = useTranslation();
   return (
     <Row gap="md">
       <IconTile icon={icon} tone="solid" />
@@ -61,7 +59,6 @@ function ReachedGoal({ icon, name, detail }: GoalLabels): ReactNode {
 }
 
 function OpenGoal({ icon, name, detail, percent, setback }: OpenGoalLabels): ReactNode {
-  const { t } = useTranslation();
   const note = setback ?? describeQuarter(percent);
   return (
     <Row gap="md" alignTop>
@@ -90,7 +87,6 @@ function OpenGoal({ icon, name, detail, percent, setback }: OpenGoalLabels): Rea
 
 /** Home's card for the goal that is ready to buy and the one that is filling. */
 export function ActiveGoalCard(): ReactNode {
-  const { t } = useTranslation();
   const hasGoals = useAppData((data) => data.goals.length > 0);
   const openGoal = useAppData(useShallow(selectOpenGoal));
   const reachedGoal = useAppData(useShallow(selectLastReachedGoal));

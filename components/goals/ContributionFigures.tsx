@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { getContribution } from "@/domain/goalContribution";
 import type { SavedRange } from "@/domain/goals";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 
 const FIGURES = ["smokeFreeDayCount", "reducedDayCount", "unconfirmedDayCount", "cigaretteCount"] as const;
@@ -16,7 +16,6 @@ const styles = StyleSheet.create({
 
 /** The days and the cigarettes not smoked whose savings filled `ranges`. */
 export function ContributionFigures({ ranges }: { ranges: SavedRange[] }): ReactNode {
-  const { t } = useTranslation();
   const contribution = getContribution(
     useAppData((data) => data.summary),
     ranges

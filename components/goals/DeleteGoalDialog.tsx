@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/ui";
 import { getNow } from "@/domain/calendar";
 import { removeGoal } from "@/domain/goalEdits";
@@ -7,6 +6,7 @@ import { computeGoalFunding } from "@/domain/goalFunding";
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { deleteGoal, undoGoalChange } from "@/store/goalActions";
 import { describeDeletionEffect } from "./changeLabels";
 import type { GoalProps } from "./goalProps";
@@ -17,7 +17,6 @@ export function DeleteGoalDialog({
   onDeleted,
   onCancel,
 }: GoalProps & { onDeleted(): void; onCancel(): void }): ReactNode {
-  const { t } = useTranslation();
   const { history, summary } = useAppData((data) => data);
   const deletion = useAction(deleteGoal, { repeat: "once" });
   const context = useAppContext();

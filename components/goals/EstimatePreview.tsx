@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { getNow } from "@/domain/calendar";
 import { appendGoal, updateGoal } from "@/domain/goalEdits";
@@ -8,6 +7,7 @@ import { computeGoalFunding, findGoalProgress } from "@/domain/goalFunding";
 import { parseGoalTarget } from "@/domain/inputs";
 import { tryParse } from "@/hooks/describeError";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import type { GoalInput } from "@/store/goalActions";
 import type { SavingsGoal } from "@/types/model";
@@ -15,7 +15,6 @@ import { describeEstimate } from "./goalLabels";
 
 /** Shows the parsed amount and the estimate that saving the surrounding form would give. */
 export function EstimatePreview({ goals, goalId = "" }: { goals: SavingsGoal[]; goalId?: string }): ReactNode {
-  const { t } = useTranslation();
   const { history, summary } = useAppData((data) => data);
   const targetText = useWatch<GoalInput, "target">({ name: "target" });
   const editedGoals = tryParse(() =>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { TrendChart, type ChartPoint } from "@/components/ui/TrendChart";
 import { countDaysBetween } from "@/domain/calendar";
 import { buildFundingSeries, type FundingPoint } from "@/domain/goalChart";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate, formatMoney } from "@/i18n/format";
 import { describeFundedAmount } from "./goalLabels";
 import type { GoalProps } from "./goalProps";
@@ -18,7 +18,6 @@ const styles = StyleSheet.create({ today: { position: "absolute", width: 60, mar
 
 /** With `compact`, the chart is flatter and has no visible text. */
 export function FundingChart({ funding, progress, compact }: GoalProps & { compact?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
   const { actual, projected } = buildFundingSeries(summary, funding.projection, progress);
   const firstDate = actual[0].date;

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { TextField } from "@/components/ui/form";
 import { Sheet } from "@/components/ui/sheet/Sheet";
@@ -11,6 +10,7 @@ import { parseGoalName, parseGoalTarget, toMoneyInput } from "@/domain/inputs";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { saveGoal, type GoalInput } from "@/store/goalActions";
 import { hideToast } from "@/store/overlayActions";
 import { EstimatePreview } from "./EstimatePreview";
@@ -20,7 +20,6 @@ import { GoalIconPicker } from "./GoalIconPicker";
 export type GoalFormParams = { id?: string; name?: string; target?: string };
 
 export function GoalFormSheet({ params: { id, name = "", target = "" } }: { params: GoalFormParams }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   // The data from before the save, so that the preview does not count the new goal twice while the sheet closes.
   const [{ goals, goalFunding, profile }] = useState(useAppData((data) => data));

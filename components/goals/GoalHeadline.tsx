@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, Row, Text } from "@/components/ui";
+import { t } from "@/i18n";
 import { describeFundedAmount } from "./goalLabels";
 import type { GoalProps } from "./goalProps";
 import { GoalRing } from "./GoalRing";
 import { useStyles } from "./GoalRows.styles";
 
 export function GoalHeadline({ funding, progress, percentTestID }: GoalProps & { percentTestID?: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Row gap="md" wrap>
       <GoalRing large progress={progress} />

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Icon, Row, Touchable } from "@/components/ui";
 import { Field } from "@/components/ui/form/Field";
 import { Radius, Size } from "@/constants/layout";
 import { getGoalIcon, GOAL_ICONS } from "@/domain/goalIcons";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import type { GoalInput } from "@/store/goalActions";
 
 /** The icons wrap in groups of this size, so that the grid has eight full columns or four. */
@@ -23,7 +23,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** Bound to the surrounding goal form. The selection follows the name until the user makes one. */
 export function GoalIconPicker(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { field } = useController<GoalInput, "icon">({ name: "icon" });
   const selectedIcon = getGoalIcon({ name: useWatch<GoalInput, "name">({ name: "name" }), icon: field.value });

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon, RingProgress } from "@/components/ui";
 import type { GoalProgress } from "@/domain/goalFunding";
 import { getGoalIcon } from "@/domain/goalIcons";
+import { t } from "@/i18n";
 
 /** A goal's icon inside its progress ring. */
 export function GoalRing({
@@ -12,7 +12,6 @@ export function GoalRing({
   progress: GoalProgress;
   large?: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <RingProgress size={large ? 64 : 44} percent={percent} label={t("goals.progressLabel", { name: goal.name })}>
       <Icon name={getGoalIcon(goal)} size={large ? 26 : 20} color="primary" />

@@ -1,10 +1,10 @@
 /** One row of the goal list for each state of a goal. */
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { UnconfirmedPrompt } from "@/components/day/UnconfirmedPrompt";
 import { Card, Column, IconTile, Row, Text } from "@/components/ui";
 import { toLocalDate } from "@/domain/calendar";
 import { getGoalIcon } from "@/domain/goalIcons";
+import { t } from "@/i18n";
 import { formatDate, formatMoney } from "@/i18n/format";
 import { FundingChart } from "./FundingChart";
 import { GoalHeadline } from "./GoalHeadline";
@@ -19,7 +19,6 @@ import { ReachedBadge } from "./ReachedBadge";
 import { SetbackNote } from "./SetbackNote";
 
 export function ReachedGoalRow({ funding, progress }: GoalProps): ReactNode {
-  const { t } = useTranslation();
   const { goal, target, reachedDate, isUnconfirmed } = progress;
   const isFirstUnconfirmed = progress === funding.goals.find((other) => other.isUnconfirmed);
   return (
@@ -46,7 +45,6 @@ export function ReachedGoalRow({ funding, progress }: GoalProps): ReactNode {
 }
 
 function EstimatedDate({ date }: { date: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Text variant="caption">
       {t("goals.around")}{" "}
@@ -81,7 +79,6 @@ export function ActiveGoalRow(props: GoalProps): ReactNode {
 }
 
 export function WaitingGoalRow(props: GoalProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { funding, progress } = props;
   const { goal, percent, target } = progress;
@@ -117,7 +114,6 @@ export function WaitingGoalRow(props: GoalProps): ReactNode {
 }
 
 export function PurchasedGoalRow({ funding, progress: { goal, target } }: GoalProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card testID="goal-row" style={useStyles().compactCard}>
       <GoalLink goalId={goal.id}>

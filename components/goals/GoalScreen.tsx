@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { UnconfirmedPrompt } from "@/components/day/UnconfirmedPrompt";
 import { Badge, Button, Card, Notice, Row, Screen, Text } from "@/components/ui";
 import { toLocalDate } from "@/domain/calendar";
 import { findGoalProgress } from "@/domain/goalFunding";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { ContributionFigures } from "./ContributionFigures";
 import { DeleteGoalDialog } from "./DeleteGoalDialog";
@@ -19,7 +19,6 @@ import { PurchaseButton } from "./PurchaseButton";
 import { SetbackNote } from "./SetbackNote";
 
 function ProgressCard(props: GoalProps): ReactNode {
-  const { t } = useTranslation();
   const { funding, progress } = props;
   const { goal, reachedDate, isUnconfirmed } = progress;
   return (
@@ -53,7 +52,6 @@ function ProgressCard(props: GoalProps): ReactNode {
 }
 
 export function GoalScreen({ goalId }: { goalId: string }): ReactNode {
-  const { t } = useTranslation();
   const funding = useAppData((data) => data.goalFunding);
   const [isDeleting, setIsDeleting] = useState(false);
   const progress = findGoalProgress(funding, goalId);

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, EmptyState, Icon, ListRow } from "@/components/ui";
 import { getGoalIcon } from "@/domain/goalIcons";
 import { listGoalSuggestions } from "@/domain/goalSuggestions";
 import { toMinorUnits } from "@/domain/money";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatWholeMoney } from "@/i18n/format";
 
 export function GoalSuggestions(): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const suggestions = listGoalSuggestions(useAppData((data) => data.summary.today.price));
   return (

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Column, ScreenFrame, ScreenList, Text } from "@/components/ui";
 import type { GoalFunding, GoalProgress } from "@/domain/goalFunding";
 import { sumFunding } from "@/domain/goals";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { ActiveGoalRow, PurchasedGoalRow, ReachedGoalRow, WaitingGoalRow } from "./GoalRows";
 import { useStyles } from "./GoalRows.styles";
@@ -32,7 +32,6 @@ function sortForDisplay(goals: GoalProgress[]): GoalProgress[] {
 }
 
 export function GoalsScreen(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const funding = useAppData((data) => data.goalFunding);
   const rows = useMemo(() => sortForDisplay(funding.goals), [funding]);

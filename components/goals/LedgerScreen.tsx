@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState, HeroCard, ScreenFrame, ScreenList, Text } from "@/components/ui";
 import { buildLedger, type LedgerEntry, type LedgerMonth } from "@/domain/ledger";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { LedgerEntryRow, LedgerMonthRow } from "./LedgerRows";
 
@@ -18,7 +18,6 @@ function getItemKey(item: LedgerItem): string {
 }
 
 export function LedgerScreen(): ReactNode {
-  const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
   const [maxMonthCount, setMaxMonthCount] = useState(INITIAL_MONTH_COUNT);
   const months = useMemo(() => buildLedger(summary, maxMonthCount), [summary, maxMonthCount]);

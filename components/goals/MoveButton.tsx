@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Column, ErrorMessage } from "@/components/ui";
 import { findMoveTarget, type MoveDirection } from "@/domain/goalEdits";
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { moveGoal, undoGoalChange } from "@/store/goalActions";
 import { describeMove } from "./changeLabels";
 import type { GoalProps } from "./goalProps";
@@ -12,7 +12,6 @@ import { useStyles } from "./GoalRows.styles";
 
 /** Renders nothing when the goal cannot move in `direction`. */
 export function MoveButton({ funding, progress, direction }: GoalProps & { direction: MoveDirection }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const move = useAction(moveGoal);
   const context = useAppContext();

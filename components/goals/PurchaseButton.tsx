@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage } from "@/components/ui";
 import type { GoalProgress } from "@/domain/goalFunding";
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { setGoalPurchased, undoGoalChange } from "@/store/goalActions";
 
 /** Marks a reached goal as purchased, or a purchased goal as not purchased. */
 export function PurchaseButton({ progress: { goal, status, target } }: { progress: GoalProgress }): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const purchase = useAction(setGoalPurchased);
   const context = useAppContext();

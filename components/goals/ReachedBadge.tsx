@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge, Text } from "@/components/ui";
+import { t } from "@/i18n";
 
 export function ReachedBadge({ percentTestID }: { percentTestID?: string }): ReactNode {
-  const { t } = useTranslation();
   const label = (
     <>
       {t("goals.status.reached")} ·{" "}

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import type { SavedBreakdown } from "@/domain/goalFunding";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatMoney, formatMoneyChange } from "@/i18n/format";
 
 const PARTS = ["purchased", "reached", "open", "unassigned", "shortfall"] as const;
@@ -22,7 +22,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** The parts of Saved that are not 0, as a segmented bar with a legend, for the hero gradient. */
 export function SavedBreakdownBar({ breakdown, currency }: { breakdown: SavedBreakdown; currency: string }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const parts = PARTS.filter((part) => breakdown[part] > 0);
   if (parts.length === 0) return null;

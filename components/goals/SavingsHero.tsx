@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge, Column, HeroCard, Icon, Row, Text, Touchable } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useAppData } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { describeCredit } from "./goalLabels";
 import { SavedBreakdownBar } from "./SavedBreakdownBar";
@@ -14,7 +14,6 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 export const SavingsHero = memo(function SavingsHero(): ReactNode {
-  const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
   const { breakdown, basis } = useAppData((data) => data.goalFunding);
   const { saved, unconfirmedSaved, pending, nextCreditAt, currency } = summary;

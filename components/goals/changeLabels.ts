@@ -1,6 +1,6 @@
 /** Sentences that say which money an edit of the goals moved. */
 import { findTransfer, type GoalFunding, type GoalProgress } from "@/domain/goalFunding";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 
 interface FundingChange {
@@ -13,7 +13,7 @@ export function describeMove({ before, after }: FundingChange): string | null {
   const transfer = findTransfer(before, after);
   if (transfer) {
     const [recipient] = transfer.recipients;
-    return i18n.t(`goals.changes.${recipient.status === "reached" ? "transferredAndReached" : "transferred"}`, {
+    return t(`goals.changes.${recipient.status === "reached" ? "transferredAndReached" : "transferred"}`, {
       amount: formatMoney(transfer.amount, after.projection.currency),
       source: transfer.source.goal.name,
       recipient: recipient.goal.name,
@@ -21,7 +21,7 @@ export function describeMove({ before, after }: FundingChange): string | null {
   }
   const moved = after.goals.filter(({ goal }, index) => goal.id !== before.goals[index].goal.id);
   const [first, second] = moved.slice(-2).map(({ goal }) => goal.name);
-  return moved.length > 0 ? i18n.t("goals.changes.reordered", { first, second }) : null;
+  return moved.length > 0 ? t("goals.changes.reordered", { first, second }) : null;
 }
 
 export function describeDeletionEffect({ before, after }: FundingChange, deleted: GoalProgress): string {
@@ -29,10 +29,9 @@ export function describeDeletionEffect({ before, after }: FundingChange, deleted
     effect: "toGoal" | "toGoals" | "toSavings" | "toShortfall" | "spent",
     amount: number,
     name = ""
-  ): string =>
-    i18n.t(`goals.deletionEffect.${effect}`, { amount: formatMoney(amount, after.projection.currency), name });
+  ): string => t(`goals.deletionEffect.${effect}`, { amount: formatMoney(amount, after.projection.currency), name });
   if (deleted.status === "purchased") return describe("spent", deleted.target);
-  if (deleted.funded === 0) return i18n.t("goals.deletionEffect.empty");
+  if (deleted.funded === 0) return t("goals.deletionEffect.empty");
 
   const transfer = findTransfer(before, after);
   if (transfer) {

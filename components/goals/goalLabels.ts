@@ -2,7 +2,7 @@ import { combineDateAndTime, toLocalDate, toTimeOfDay } from "@/domain/calendar"
 import type { GoalFunding, GoalProgress } from "@/domain/goalFunding";
 import { getSlipSetback } from "@/domain/goalSetback";
 import { hasPositiveRate } from "@/domain/projection";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatMoney, formatMoneyChange, formatTime } from "@/i18n/format";
 import type { AppData } from "@/store/appContext";
 import type { Summary } from "@/types/history";
@@ -19,9 +19,9 @@ function formatFillTime({ projection }: GoalFunding, { estimate }: GoalProgress)
 /** Says how many days an open goal still needs, or why it has no date. */
 export function describeDaysLeft(funding: GoalFunding, progress: GoalProgress): string {
   const time = formatFillTime(funding, progress);
-  if (time) return i18n.t("goals.fillsToday", { time });
-  if (progress.estimate) return i18n.t(`goals.daysLeft.${funding.basis}`, { count: progress.estimate.savingDayCount });
-  return i18n.t(`goals.noEstimate.${hasPositiveRate(funding.projection) ? "tooFar" : "noRate"}`);
+  if (time) return t("goals.fillsToday", { time });
+  if (progress.estimate) return t(`goals.daysLeft.${funding.basis}`, { count: progress.estimate.savingDayCount });
+  return t(`goals.noEstimate.${hasPositiveRate(funding.projection) ? "tooFar" : "noRate"}`);
 }
 
 /** Returns null without an estimate, for one that is today, and for a contemplator, whose estimate is hypothetical. */
@@ -32,11 +32,11 @@ export function formatEstimatedDate(funding: GoalFunding, progress: GoalProgress
 
 export function describeEstimate(funding: GoalFunding, progress: GoalProgress): string {
   const [daysLeft, date] = [describeDaysLeft(funding, progress), formatEstimatedDate(funding, progress)];
-  return date ? i18n.t("goals.estimate", { daysLeft, date }) : daysLeft;
+  return date ? t("goals.estimate", { daysLeft, date }) : daysLeft;
 }
 
 export function describeFundedAmount({ projection }: GoalFunding, { funded, target }: GoalProgress): string {
-  return i18n.t("goals.amountOfTarget", {
+  return t("goals.amountOfTarget", {
     funded: formatMoney(funded, projection.currency),
     target: formatMoney(target, projection.currency),
   });
@@ -46,16 +46,16 @@ export function describeFundedAmount({ projection }: GoalFunding, { funded, targ
 export function describeGoalDistance(funding: GoalFunding, progress: GoalProgress): string {
   const { name } = progress.goal;
   const time = formatFillTime(funding, progress);
-  if (time) return i18n.t("goals.nameFillsToday", { name, time });
+  if (time) return t("goals.nameFillsToday", { name, time });
   const distance = (progress.estimate ? describeDaysLeft : describeFundedAmount)(funding, progress);
-  return i18n.t("goals.distance", { distance, name });
+  return t("goals.distance", { distance, name });
 }
 
 /** Acknowledges the last quarter that `percent` has completed, or returns null below the first. */
 export function describeQuarter(percent: number): string | null {
   const quarterPercent = QUARTER_PERCENTS.find((candidate) => percent >= candidate);
   if (!quarterPercent) return null;
-  return i18n.t(`goals.quarters.percent${quarterPercent}.${percent === quarterPercent ? "at" : "past"}`);
+  return t(`goals.quarters.percent${quarterPercent}.${percent === quarterPercent ? "at" : "past"}`);
 }
 
 /** Says how far a recent slip moved the active goal, or returns null without such a slip. */
@@ -66,20 +66,16 @@ export function describeSetback({ history, summary, goalFunding: { activeGoal } 
   const { funded } = activeGoal;
   const { currency } = summary;
   if (delayDayCount === 0) {
-    return amount > 0
-      ? i18n.t("goals.setback.amount", { amount: formatMoney(amount, currency) })
-      : i18n.t("goals.setback.none");
+    return amount > 0 ? t("goals.setback.amount", { amount: formatMoney(amount, currency) }) : t("goals.setback.none");
   }
-  const delay = i18n.t("goals.setback.delay", { count: delayDayCount });
-  return funded > 0
-    ? `${delay} ${i18n.t("goals.setback.remainder", { amount: formatMoney(funded, currency) })}`
-    : delay;
+  const delay = t("goals.setback.delay", { count: delayDayCount });
+  return funded > 0 ? `${delay} ${t("goals.setback.remainder", { amount: formatMoney(funded, currency) })}` : delay;
 }
 
 /** Says that `amount` joins Saved at `creditAt`, which is today or tomorrow. */
 export function describeCredit(amount: MinorUnits, creditAt: Instant, { today, currency }: Summary): string {
   const day = toLocalDate(creditAt) === today.date ? "today" : "tomorrow";
-  return i18n.t(`goals.nextCredit.${toTimeOfDay(creditAt) === "00:00" ? "midnight" : day}`, {
+  return t(`goals.nextCredit.${toTimeOfDay(creditAt) === "00:00" ? "midnight" : day}`, {
     amount: formatMoneyChange(amount, currency),
     time: formatTime(creditAt),
   });

@@ -5,7 +5,7 @@ import type { GoalAllocation } from "@/domain/goals";
 import { getEntryDestination, type LedgerEntry } from "@/domain/ledger";
 import { getBaselineCost, toMinorUnits } from "@/domain/money";
 import { getCreditInstant } from "@/domain/savings";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import type { DayRecord, Summary } from "@/types/history";
 import { describeCredit } from "./goalLabels";
@@ -21,11 +21,11 @@ interface EntryLabels {
 }
 
 function describeDay({ count, status, isUnconfirmed, isExcluded }: DayRecord): Pick<EntryLabels, "icon" | "title"> {
-  if (isExcluded) return { icon: "minus", title: i18n.t("ledger.untracked") };
-  if (isUnconfirmed) return { icon: "circleHelp", title: i18n.t("ledger.unconfirmed") };
-  if (status === "quitDay") return { icon: "sunrise", title: i18n.t("ledger.quitDay") };
-  if (count === 0) return { icon: "check", title: i18n.t("day.status.smokeFree") };
-  return { icon: "cigarette", title: i18n.t("common.cigarettes", { count }) };
+  if (isExcluded) return { icon: "minus", title: t("ledger.untracked") };
+  if (isUnconfirmed) return { icon: "circleHelp", title: t("ledger.unconfirmed") };
+  if (status === "quitDay") return { icon: "sunrise", title: t("ledger.quitDay") };
+  if (count === 0) return { icon: "check", title: t("day.status.smokeFree") };
+  return { icon: "cigarette", title: t("common.cigarettes", { count }) };
 }
 
 function describeDestination(entry: LedgerEntry, allocations: GoalAllocation[], currency: string): string[] {
@@ -34,15 +34,15 @@ function describeDestination(entry: LedgerEntry, allocations: GoalAllocation[], 
   const { goals, shortfallChange } = getEntryDestination(entry, allocations);
   const names =
     goals.length > MAX_NAMED_GOAL_COUNT
-      ? i18n.t("ledger.manyGoals", { count: goals.length })
-      : goals.map(({ goal }) => (goal.deletedAt ? i18n.t("ledger.deletedGoal") : goal.name)).join(", ");
+      ? t("ledger.manyGoals", { count: goals.length })
+      : goals.map(({ goal }) => (goal.deletedAt ? t("ledger.deletedGoal") : goal.name)).join(", ");
   const parts: string[] = [];
   if (shortfallChange !== 0) {
     const amount = formatMoney(Math.abs(shortfallChange), currency);
-    parts.push(i18n.t(isGain ? "ledger.shortfallFell" : "ledger.shortfallRose", { amount }));
+    parts.push(t(isGain ? "ledger.shortfallFell" : "ledger.shortfallRose", { amount }));
   }
-  if (goals.length > 0) parts.push(i18n.t(isGain ? "ledger.toGoals" : "ledger.fromGoals", { names }));
-  if (parts.length === 0) return [i18n.t("ledger.unassigned")];
+  if (goals.length > 0) parts.push(t(isGain ? "ledger.toGoals" : "ledger.fromGoals", { names }));
+  if (parts.length === 0) return [t("ledger.unassigned")];
   return isGain ? parts : parts.reverse();
 }
 
@@ -58,15 +58,15 @@ function describePendingCredit({ date, period, price }: DayRecord, summary: Summ
 
 function describeDayEntry(entry: LedgerEntry, allocations: GoalAllocation[], summary: Summary): EntryLabels {
   const { day, kind, amount } = entry;
-  const cigarettes = i18n.t("common.cigarettes", { count: day.count });
+  const cigarettes = t("common.cigarettes", { count: day.count });
   const details = describeDestination(entry, allocations, summary.currency);
-  if (day.status === "quitDay") details.unshift(i18n.t("ledger.beforeQuitTime", { cigarettes }));
-  if (day.isExcluded) details.push(i18n.t("ledger.untrackedDetail"));
+  if (day.status === "quitDay") details.unshift(t("ledger.beforeQuitTime", { cigarettes }));
+  if (day.isExcluded) details.push(t("ledger.untrackedDetail"));
   if (day.isCreditPending) details.push(describePendingCredit(day, summary));
 
   const hasAmount = amount !== 0 || !(day.isCreditPending || day.isExcluded);
   if (kind === "today" && day.status !== "quitDay") {
-    return { icon: "clock", title: i18n.t("ledger.todaySoFar", { cigarettes }), details, hasAmount };
+    return { icon: "clock", title: t("ledger.todaySoFar", { cigarettes }), details, hasAmount };
   }
   return { ...describeDay(day), details, hasAmount };
 }
@@ -84,12 +84,12 @@ export function describeEntry(entry: LedgerEntry, allocations: GoalAllocation[],
     case "today":
       return describeDayEntry(entry, allocations, summary);
     case "floor":
-      return { icon: "shield", title: i18n.t("ledger.floor"), details: [], hasAmount: true };
+      return { icon: "shield", title: t("ledger.floor"), details: [], hasAmount: true };
     case "periodStart":
-      return describeChange("flag", i18n.t(`ledger.periodStart.${period?.mode === "quit" ? "quit" : "reduce"}`));
+      return describeChange("flag", t(`ledger.periodStart.${period?.mode === "quit" ? "quit" : "reduce"}`));
     case "newAttempt":
-      return describeChange("flag", i18n.t("ledger.newAttempt"));
+      return describeChange("flag", t("ledger.newAttempt"));
     case "priceChange":
-      return describeChange("tag", i18n.t("ledger.priceChange"));
+      return describeChange("tag", t("ledger.priceChange"));
   }
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, Screen, Text } from "@/components/ui";
 import { goBack } from "@/hooks/navigation";
+import { t } from "@/i18n";
 import { QuitlineList } from "./QuitlineList";
 
 export function HelpScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t("help.title")} onBack={goBack}>
       <Card gap="xs">

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { ChipGroup, ErrorMessage, Icon, ListRow, Text } from "@/components/ui";
 import { QUITLINES } from "@/content";
 import { useAction } from "@/hooks/useAction";
 import { useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { regionCode as deviceRegionCode } from "@/i18n/deviceLocale";
 import { savePreferences } from "@/store/preferenceActions";
 
@@ -14,7 +14,6 @@ function dialNumber(_context: unknown, phoneNumber: string): Promise<void> {
 
 /** The quitlines of the chosen country, or else of the device's. The choice applies even when it cannot be stored. */
 export function QuitlineList(): ReactNode {
-  const { t } = useTranslation();
   const dial = useAction(dialNumber, { fallbackError: "linkFailed" });
   const save = useAction(savePreferences, { repeat: "queue" });
   const profile = useAppState((state) => state.data?.profile);

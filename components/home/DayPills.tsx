@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getStatusBadge, getStatusKey, type StatusKey } from "@/components/day/dayLabels";
 import { Icon, Row, Text, TONES, Touchable } from "@/components/ui";
@@ -8,6 +7,7 @@ import { Radius, Size, Spacing } from "@/constants/layout";
 import { listRecentDays } from "@/domain/stats";
 import { useAppData } from "@/hooks/useAppState";
 import { createStylesHook, useTheme } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatDatePart } from "@/i18n/format";
 import type { LocalDate } from "@/types/model";
 
@@ -38,7 +38,6 @@ interface DayPillProps {
 
 /** The accessible name comes from the content, so that it begins with the visible text. */
 const DayPill = memo(function DayPill({ date, statusKey, count, isToday }: DayPillProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { icon, tone, label } = getStatusBadge(statusKey);

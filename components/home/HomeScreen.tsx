@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FutureEntriesCard } from "@/components/day/FutureEntriesCard";
 import { ActiveGoalCard } from "@/components/goals/ActiveGoalCard";
 import { Icon, Row, Screen, Text, Touchable } from "@/components/ui";
 import { useAppData, useToday } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { DayPills } from "./DayPills";
 import { HomeHero } from "./hero/HomeHero";
@@ -17,7 +17,6 @@ import { SavingsCard } from "./SavingsCard";
 import { SetupCard } from "./SetupCard";
 
 function CalendarButton(): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   return (
     <Touchable testID="calendar-open" onPress={() => router.navigate(`/day/${today}`)}>
@@ -32,7 +31,6 @@ function CalendarButton(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const isContemplating = useAppData((data) => data.summary.mode === "contemplate");
   return (
     <Screen placement="tab" title={t("home.title")} headerAction={<CalendarButton />}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Column, QueryView, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
@@ -7,6 +6,7 @@ import { combineDateAndTime } from "@/domain/calendar";
 import { getHourlyPattern, type TimedLog } from "@/domain/smokingPattern";
 import { createStylesHook } from "@/hooks/useTheme";
 import { useTimedLogs } from "@/hooks/useTimedLogs";
+import { t } from "@/i18n";
 import { formatTime } from "@/i18n/format";
 import type { DateRange, LocalDate } from "@/types/model";
 
@@ -17,7 +17,6 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 function HourlyBars({ logs, date }: { logs: TimedLog[]; date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const pattern = getHourlyPattern(logs);
   if (!pattern) return null;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Dialog, RingProgress, Text, Touchable } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 const RING_SIZE = 52;
 
@@ -13,7 +13,6 @@ const styles = StyleSheet.create({
 });
 
 export function LungScore({ score }: { score: number }): ReactNode {
-  const { t } = useTranslation();
   const isReducing = useAppData((data) => data.summary.mode === "reduce");
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (

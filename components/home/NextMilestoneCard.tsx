@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "@/components/ui";
+import { t } from "@/i18n";
 import { useHeroLayout } from "./hero/useHeroLayout";
 import { useNextMilestone } from "./useNextMilestone";
 
 /** The next milestone, for the hero layouts that do not show it. */
 export function NextMilestoneCard(): ReactNode {
-  const { t } = useTranslation();
   const layout = useHeroLayout();
   const next = useNextMilestone();
   if (!next || layout === "clock" || layout === "streak") return null;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { Card, Column, LinearProgress, Row, Text } from "@/components/ui";
 import { getPricePerCigarette } from "@/domain/money";
 import { getLoggedAverage, getYearlyCost, listSampleDays, MIN_SAMPLE_DAYS } from "@/domain/smokingPattern";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney, formatNumber, formatWholeMoney } from "@/i18n/format";
 import { HourlyChart } from "./HourlyChart";
 
@@ -20,14 +20,12 @@ function Figure({ value, label, testID }: { value: string; label: string; testID
 }
 
 function SpentFigure(): ReactNode {
-  const { t } = useTranslation();
   const spent = useAppData(({ summary }) => formatMoney(summary.spent, summary.currency));
   return <Figure value={spent} label={t("home.pattern.spent")} testID="money-spent" />;
 }
 
 /** Spent, and after 3 logged days the daily average, the yearly cost and the peak hours. */
 export function PatternCard(): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const dates = useAppData(useShallow((data) => listSampleDays(data.summary).map((day) => day.date)));
   const average = useAppData((data) => getLoggedAverage(data.summary));

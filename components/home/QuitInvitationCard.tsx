@@ -1,12 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "@/components/ui";
 import { getLatestPeriod } from "@/domain/periods";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 export function QuitInvitationCard(): ReactNode {
-  const { t } = useTranslation();
   if (useAppData((data) => getLatestPeriod(data.history.periods).mode) !== "contemplate") return null;
   return (
     <Card list>

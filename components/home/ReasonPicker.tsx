@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup, ErrorMessage } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { showToast } from "@/store/overlayActions";
 import { savePreferences } from "@/store/preferenceActions";
 
@@ -19,7 +19,6 @@ type ReasonName = keyof typeof REASON_ICONS;
 
 /** Stores a suggested reason in one tap, or opens the form for the user's own. */
 export function ReasonPicker(): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const save = useAction(savePreferences);
 

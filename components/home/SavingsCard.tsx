@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { Card, Column, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
@@ -9,6 +8,7 @@ import { getAccruedSavings } from "@/domain/savings";
 import { useAppData } from "@/hooks/useAppState";
 import { useLiveData } from "@/hooks/useLiveData";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatMoney, formatMoneyChange, formatNumber, formatTime } from "@/i18n/format";
 import { LungScore } from "./LungScore";
 
@@ -35,7 +35,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** What is about to join Saved: the amount accrued so far in quit mode, and today's balance in reduce mode. */
 function PendingSavings(): ReactNode {
-  const { t } = useTranslation();
   const { mode, amount, nextCreditAt, currency, isWaiting } = useLiveData(({ history, summary }, nowMs) => ({
     mode: summary.mode,
     amount: summary.mode === "quit" ? getAccruedSavings(summary, nowMs) : summary.pending,
@@ -57,7 +56,6 @@ function PendingSavings(): ReactNode {
 }
 
 function SavedFigures(): ReactNode {
-  const { t } = useTranslation();
   const { mode, saved, periodSaved, unconfirmedSaved, currency } = useAppData(
     useShallow(({ summary: { mode, saved, periodSaved, unconfirmedSaved, currency } }) => ({
       mode,
@@ -89,7 +87,6 @@ function SavedFigures(): ReactNode {
 }
 
 function SpentFigures(): ReactNode {
-  const { t } = useTranslation();
   const spent = useAppData(({ summary }) => formatMoney(summary.spent, summary.currency));
   const notSmokedCount = useAppData((data) => data.summary.cigarettesNotSmoked);
   return (

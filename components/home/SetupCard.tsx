@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage, PromptCard } from "@/components/ui";
 import { combineDateAndTime } from "@/domain/calendar";
 import { findSetupOffer } from "@/domain/setupOffers";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
 import { useLiveData } from "@/hooks/useLiveData";
+import { t } from "@/i18n";
 import { formatTime } from "@/i18n/format";
 import { areNotificationsBlocked, requestNotificationAccess } from "@/store/notificationAccess";
 import { showToast } from "@/store/overlayActions";
@@ -18,7 +18,6 @@ interface OfferProps {
 }
 
 function ReasonOffer(props: OfferProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <PromptCard
       icon="heart"
@@ -33,7 +32,6 @@ function ReasonOffer(props: OfferProps): ReactNode {
 }
 
 function ReminderOffer(props: OfferProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const time = useAppData(({ summary, profile }) =>
     formatTime(combineDateAndTime(summary.today.date, profile.reminderTime))

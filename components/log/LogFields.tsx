@@ -1,6 +1,5 @@
 import { memo, useMemo, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { CopingPlanOffer } from "@/components/cravings/CopingPlanOffer";
 import { WaitTimeNotice } from "@/components/cravings/WaitTimeNotice";
 import { Column, ErrorMessage, Row, Text } from "@/components/ui";
@@ -14,6 +13,7 @@ import { parseLog } from "@/domain/logs";
 import { tryParse } from "@/hooks/describeError";
 import { useAppContext, useClock, useToday } from "@/hooks/useAppState";
 import { useParsedField } from "@/hooks/useParsedField";
+import { t } from "@/i18n";
 import { requireData } from "@/store/appContext";
 import { LogEffectNotice } from "./LogEffectNotice";
 import { LogTimeField } from "./LogTimeField";
@@ -26,7 +26,6 @@ interface LogFieldsProps {
 }
 
 function QuantityField(): ReactNode {
-  const { t } = useTranslation();
   const { value, onChange, error } = useParsedField<LogFormValues, "quantity">("quantity", parseQuantity);
   return (
     <Column gap="sm">
@@ -65,7 +64,6 @@ function StreakNotice({ edited }: LogFieldsProps): ReactNode {
 }
 
 export const LogFields = memo(function LogFields({ edited, cravingId }: LogFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const { field: trigger } = useController<LogFormValues, "trigger">({ name: "trigger" });
   const isEstimate = useWatch<LogFormValues, "isEstimate">({ name: "isEstimate" });

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { getParam, type LogParams } from "@/domain/logLink";
 import { goBack } from "@/hooks/navigation";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { loadEditedLog } from "@/store/dayQueries";
 import { LogSheet } from "./LogSheet";
 import { WidgetLinkGate } from "./WidgetLinkGate";
 
 function EditLogSheet({ logId, params }: { logId: string; params: LogParams }): ReactNode {
-  const { t } = useTranslation();
   const { status, value: edited } = useQuery(loadEditedLog, { argument: logId });
   if (status === "loading") return null;
   if (edited) return <LogSheet params={params} edited={edited} />;

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon, ListRow } from "@/components/ui";
+import { t } from "@/i18n";
 import { formatTime } from "@/i18n/format";
 import type { DayRecord } from "@/types/history";
 import type { CigaretteLog } from "@/types/model";
@@ -9,7 +9,6 @@ import { TRIGGER_ICONS } from "./TriggerChips";
 
 /** A row that opens `log` for editing. `day` is the record of its date, which a date after today lacks. */
 export function LogRow({ log, day }: { log: CigaretteLog; day?: DayRecord }): ReactNode {
-  const { t } = useTranslation();
   const { id, at, quantity, isEstimate, trigger, note } = log;
   const precedesQuit = day?.period?.mode === "quit" && at < day.period.startAt;
   const details = [trigger && t(`triggers.${trigger}`), precedesQuit && t("log.row.beforeQuitTime"), note];

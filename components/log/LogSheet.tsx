@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { FormProvider, useForm, useWatch, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button, Dialog } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { getNow } from "@/domain/calendar";
@@ -10,6 +9,7 @@ import { parseLog } from "@/domain/logs";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { deleteLog, saveLog } from "@/store/logActions";
 import type { CigaretteLog } from "@/types/model";
 import { LogFields } from "./LogFields";
@@ -24,7 +24,6 @@ interface SaveButtonProps {
 }
 
 function SaveButton({ control, existing, onSave }: SaveButtonProps): ReactNode {
-  const { t } = useTranslation();
   const values = useWatch({ control }) as LogFormValues;
   const prices = useAppData((data) => data.history.prices);
   const error = useLiveParseError((now) => parseLog(values, prices, now, existing));
@@ -34,7 +33,6 @@ function SaveButton({ control, existing, onSave }: SaveButtonProps): ReactNode {
 }
 
 export function LogSheet({ params, edited }: { params: LogParams; edited?: EditedLog }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const existing = edited?.log;
   const cravingId = getParam(params, "craving");

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Column, ListRow, Row, SwitchIndicator } from "@/components/ui";
 import { DateTimeInputs, Field, TemporalInput } from "@/components/ui/form";
 import { toTimeOfDay } from "@/domain/calendar";
@@ -8,12 +7,12 @@ import type { DateTimeInput } from "@/domain/inputs";
 import type { LogFormValues } from "@/domain/logLink";
 import { parseLogPosition } from "@/domain/logs";
 import { useToday } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { CigaretteLog } from "@/types/model";
 import { useLiveParseError } from "./useLiveParseError";
 
 /** The date and time of an entry. For a past date, a switch makes it an estimate, which has no time. */
 export function LogTimeField({ existing }: { existing?: CigaretteLog }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const { field: dateTime } = useController<LogFormValues, "dateTime">({ name: "dateTime" });
   const { field: estimate } = useController<LogFormValues, "isEstimate">({ name: "isEstimate" });

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { canMarkDay } from "@/domain/dayMarks";
 import { goBack, leaveLinkRoute } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { setDayMark } from "@/store/dayActions";
 
 export function SmokeFreeSheet(): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const today = useAppData((data) => data.summary.today);
   const mark = useAction(setDayMark, { repeat: "once" });

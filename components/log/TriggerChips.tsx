@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup, type IconName } from "@/components/ui";
 import { Field } from "@/components/ui/form/Field";
+import { t } from "@/i18n";
 import { TRIGGERS, type Trigger } from "@/types/model";
 
 export const TRIGGER_ICONS: Record<Trigger, IconName> = {
@@ -22,7 +22,6 @@ interface TriggerChipsProps {
 }
 
 export function TriggerChips({ label, value, onChange }: TriggerChipsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Field label={label}>
       <ChipGroup

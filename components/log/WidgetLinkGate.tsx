@@ -4,7 +4,7 @@ import { leaveLinkRoute } from "@/hooks/navigation";
 import { showUndoToast } from "@/hooks/showUndoToast";
 import { useAppContext } from "@/hooks/useAppState";
 import { useIsScreenFocused } from "@/hooks/useOverlay";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { requireData, type AppContext } from "@/store/appContext";
 import { deleteLog } from "@/store/logActions";
 import { showToast } from "@/store/overlayActions";
@@ -20,9 +20,8 @@ interface WidgetLinkGateProps {
 /** A log's toast carries its own Undo, because the user may return to a screen other than Home. */
 function showResultToast(context: AppContext, command: WidgetCommand): void {
   const { undoableLog } = requireData(context.store.getState());
-  if (command === "smokeFree") showToast(context, i18n.t("day.marked"));
-  else if (undoableLog)
-    showUndoToast(context, i18n.t("log.loggedFromWidget"), () => deleteLog(context, undoableLog.id));
+  if (command === "smokeFree") showToast(context, t("day.marked"));
+  else if (undoableLog) showUndoToast(context, t("log.loggedFromWidget"), () => deleteLog(context, undoableLog.id));
 }
 
 export function WidgetLinkGate({ command, token, children }: WidgetLinkGateProps): ReactNode {

@@ -1,28 +1,28 @@
 import type { LogEffect } from "@/domain/logPreview";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatTime } from "@/i18n/format";
 import type { CigaretteLog, LocalDate } from "@/types/model";
 
 /** Returns a noun phrase that identifies `log` by its quantity, date and time. */
 export function describeLog({ quantity, localDate, at, isEstimate }: CigaretteLog): string {
   const values = { count: quantity, date: formatDate(localDate), time: formatTime(at) };
-  return isEstimate ? i18n.t("log.description.estimate", values) : i18n.t("log.description.timed", values);
+  return isEstimate ? t("log.description.estimate", values) : t("log.description.timed", values);
 }
 
 export function describeLogEffect(effect: LogEffect, today: LocalDate): string {
   const { streakDays } = effect;
   if (effect.kind === "shieldable") {
     const key = effect.offerCount > 1 ? "twoOffers" : effect.deadline === today ? "today" : "tomorrow";
-    return i18n.t(`log.effect.shieldable.${key}`, { streakDays });
+    return t(`log.effect.shieldable.${key}`, { streakDays });
   }
   const { remainingStreakDays, denial, withdrawsOffer } = effect;
   return [
     remainingStreakDays > 0
-      ? i18n.t("log.effect.shortensStreak", { streakDays, remainingStreakDays })
-      : i18n.t("log.effect.endsStreak", { streakDays }),
-    denial && i18n.t(`log.effect.denial.${denial}`),
-    withdrawsOffer && i18n.t("log.effect.withdrawsOffer"),
-    i18n.t("log.effect.retained"),
+      ? t("log.effect.shortensStreak", { streakDays, remainingStreakDays })
+      : t("log.effect.endsStreak", { streakDays }),
+    denial && t(`log.effect.denial.${denial}`),
+    withdrawsOffer && t("log.effect.withdrawsOffer"),
+    t("log.effect.retained"),
   ]
     .filter(Boolean)
     .join(" ");

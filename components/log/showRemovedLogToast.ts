@@ -1,11 +1,11 @@
 import { showUndoToast } from "@/hooks/showUndoToast";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { AppContext } from "@/store/appContext";
 import { restoreLog } from "@/store/logActions";
 import type { CigaretteLog } from "@/types/model";
 import { describeLog } from "./logLabels";
 
 export function showRemovedLogToast(context: AppContext, log: CigaretteLog): void {
-  const message = i18n.t("log.removed", { entry: describeLog(log) });
-  showUndoToast(context, message, () => restoreLog(context, log), i18n.t("log.restore"));
+  const message = t("log.removed", { entry: describeLog(log) });
+  showUndoToast(context, message, () => restoreLog(context, log), t("log.restore"));
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { CurrencyField } from "@/components/profile/CurrencyField";
 import { HabitFields } from "@/components/profile/HabitFields";
 import { ApproachFields } from "@/components/profile/ApproachFields";
 import { Button, Card, ErrorMessage, Screen, Text } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useBackAction } from "@/hooks/useBackAction";
+import { t } from "@/i18n";
 import { getDefaultCurrency } from "@/i18n/deviceLocale";
 import { completeOnboarding, type OnboardingInput } from "@/store/onboardingActions";
 import type { Mode } from "@/types/model";
@@ -14,7 +14,6 @@ import { WelcomeStep } from "./WelcomeStep";
 import { YearlyCost } from "./YearlyCost";
 
 export function OnboardingScreen(): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(completeOnboarding, { repeat: "once" });
   const [mode, setMode] = useState<Mode | null>(null);
   const form = useForm<OnboardingInput>({

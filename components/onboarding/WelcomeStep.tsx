@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, type ScrollView } from "react-native";
 import { RestoreRow } from "@/components/backup/RestoreRow";
 import { MODE_ICONS } from "@/components/profile/modeIcons";
 import { Card, Column, ListRow, ScreenFrame, ScreenScroll, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
+import { t } from "@/i18n";
 import { MODES, type Mode } from "@/types/model";
 import { Logo } from "./Logo";
 
@@ -14,7 +14,6 @@ const styles = StyleSheet.create({
 });
 
 export function WelcomeStep({ onSelect }: { onSelect(mode: Mode): void }): ReactNode {
-  const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   return (
     <ScreenFrame title={t("common.appName")}>

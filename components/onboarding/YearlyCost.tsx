@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Card, Row, Text } from "@/components/ui";
 import { parseHabit } from "@/domain/inputs";
 import { getBaselineCost } from "@/domain/money";
 import { getYearlyCost } from "@/domain/smokingPattern";
 import { tryParse } from "@/hooks/describeError";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import type { OnboardingInput } from "@/store/onboardingActions";
 
@@ -13,7 +13,6 @@ const FIELD_NAMES = ["baselinePerDay", "perPack", "packPrice", "currency"] as co
 
 /** The yearly cost of the habit in the surrounding form. Renders nothing while a field is invalid. */
 export function YearlyCost(): ReactNode {
-  const { t } = useTranslation();
   const [baselinePerDay, perPack, packPrice, currency] = useWatch<OnboardingInput, typeof FIELD_NAMES>({
     name: FIELD_NAMES,
   });

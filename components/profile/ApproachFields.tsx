@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/form";
 import { getNow } from "@/domain/calendar";
 import { parseApproach, parseDailyTarget, type ApproachInput } from "@/domain/inputs";
 import { getTargetStartDate } from "@/domain/targets";
 import { tryParse } from "@/hooks/describeError";
 import { useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { Approach } from "@/types/model";
 import { QuitDateField } from "./QuitDateField";
 
@@ -16,7 +16,6 @@ function parseApproachFields(values: ApproachInput): Approach {
 
 /** The one question that the form's `mode` needs: a quit date, a daily target or nothing. */
 export function ApproachFields(): ReactNode {
-  const { t } = useTranslation();
   const [mode, targetText] = useWatch<ApproachInput, ["mode", "dailyTarget"]>({ name: ["mode", "dailyTarget"] });
   const target = tryParse(() => parseDailyTarget(targetText)).value;
   const hintKey = useAppState(({ data }) => {

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, Dialog, Text } from "@/components/ui";
 import type { ChangeEffects } from "@/domain/changeEffects";
 import type { ActionState } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import type { Summary } from "@/types/history";
 import { describeEffects, describeRetainedTotals } from "./changeLabels";
@@ -20,7 +20,6 @@ interface ChangeDialogProps {
 
 /** Shows the figures before and after a change, and whatever else it replaces or hides. */
 export function ChangeDialog({ before, after, effects, ...props }: ChangeDialogProps): ReactNode {
-  const { t } = useTranslation();
   const rows: [label: string, formatFigure: (figures: ChangedFigures) => string][] = [
     [t("profile.confirm.streak"), ({ streakDays }) => t("common.duration.days", { count: streakDays })],
     [t("profile.confirm.saved"), ({ saved, currency }) => formatMoney(saved, currency)],

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog, RadioList } from "@/components/ui";
 import { combineDateAndTime, getNow, toTimeOfDay } from "@/domain/calendar";
 import type { ClockConflict } from "@/domain/clockConflict";
 import { useToday } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDatePart } from "@/i18n/format";
 import type { Instant, LocalDate } from "@/types/model";
 
@@ -19,7 +19,6 @@ export function ClockConflictDialog({
   onConfirm,
   onCancel,
 }: ClockConflictDialogProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const [date, setDate] = useState(lastUsedDate);
   const formatWithYear = (value: LocalDate): string =>

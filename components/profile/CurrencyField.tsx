@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Field, PickerButton } from "@/components/ui/form";
+import { t } from "@/i18n";
 import { formatCurrencyName } from "@/i18n/format";
 import { CurrencyPicker } from "./CurrencyPicker";
 
 /** `dependentName` is the field whose validity depends on the currency. */
 export function CurrencyField({ dependentName }: { dependentName: string }): ReactNode {
-  const { t } = useTranslation();
   const { field } = useController<Record<string, string>>({ name: "currency", rules: { deps: dependentName } });
   const [isPicking, setIsPicking] = useState(false);
   const selectCurrency = (currency: string): void => {

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { AppColumn } from "@/components/app/AppColumn";
 import { Icon, ListRow, ScreenFrame, ScreenList } from "@/components/ui";
 import { TextField } from "@/components/ui/form";
 import { ModalLayer } from "@/components/ui/ModalLayer";
 import { CURRENCY_NAMES } from "@/content";
 import { searchCurrencies } from "@/domain/currencySearch";
+import { t } from "@/i18n";
 
 interface CurrencyPickerProps {
   selected: string;
@@ -15,7 +15,6 @@ interface CurrencyPickerProps {
 }
 
 export function CurrencyPicker({ selected, onSelect, onClose }: CurrencyPickerProps): ReactNode {
-  const { t } = useTranslation();
   const form = useForm({ defaultValues: { query: "" } });
   const currencies = searchCurrencies(useWatch({ control: form.control, name: "query" }), selected);
   const searchField = (

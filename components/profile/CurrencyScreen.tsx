@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Text } from "@/components/ui";
 import { FormScreen, TextField } from "@/components/ui/form";
 import { convertTotals, parseConversion, type ConversionInput } from "@/domain/currencyConversion";
 import { tryParse } from "@/hooks/describeError";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { convertCurrency } from "@/store/profileActions";
 import { ChangeDialog } from "./ChangeDialog";
 import { CurrencyField } from "./CurrencyField";
 
 export function CurrencyScreen(): ReactNode {
-  const { t } = useTranslation();
   const { history, goals, summary } = useAppData((data) => data);
   const convert = useAction(convertCurrency, { repeat: "once" });
   const [isConfirming, setIsConfirming] = useState(false);

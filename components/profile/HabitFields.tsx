@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/form";
 import { parseBaseline, parsePackPrice, parsePerPack, type HabitInput } from "@/domain/inputs";
 import { toMinorUnits } from "@/domain/money";
 import { tryParse } from "@/hooks/describeError";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 
 export type HabitValues = HabitInput & { currency: string };
 
 export function HabitFields(): ReactNode {
-  const { t } = useTranslation();
   const [priceText, currency] = useWatch<HabitValues, ["packPrice", "currency"]>({ name: ["packPrice", "currency"] });
   const price = tryParse(() => parsePackPrice(priceText, currency)).value;
   return (

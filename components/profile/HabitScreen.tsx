@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow, RadioList, Section } from "@/components/ui";
 import { FormScreen } from "@/components/ui/form";
 import { parseEditedHabit, toHabitInput } from "@/domain/inputs";
 import type { HabitChangeScope } from "@/domain/profileChange";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { describeHabit, describePriceDates } from "./describeHabit";
 import { HabitFields, type HabitValues } from "./HabitFields";
 import { useProfileChange } from "./useProfileChange";
@@ -14,7 +14,6 @@ import { useProfileChange } from "./useProfileChange";
 const SCOPES: HabitChangeScope[] = ["fromToday", "correction"];
 
 export function HabitScreen(): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const prices = useAppData((data) => data.history.prices);
   const price = useAppData((data) => data.summary.today.price);

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { PromptCard, RadioList, Text } from "@/components/ui";
 import { FormScreen } from "@/components/ui/form";
 import { toLocalDate } from "@/domain/calendar";
@@ -8,6 +7,7 @@ import { parseApproach, toDateTimeInput, type ApproachInput } from "@/domain/inp
 import { findResumableQuitAt, getLatestPeriod } from "@/domain/periods";
 import { getLoggedAverage } from "@/domain/smokingPattern";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate, formatNumber } from "@/i18n/format";
 import { MODES } from "@/types/model";
 import { ApproachFields } from "./ApproachFields";
@@ -23,7 +23,6 @@ export function ModeScreen({
   initialMode?: string;
   followsRelapse: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const { history, summary } = useAppData((data) => data);
   const { mode: latestMode, startDate } = getLatestPeriod(history.periods);
   const [resumableQuitAt] = useState(() => findResumableQuitAt(history.storedPeriods, summary.today.date));

@@ -1,18 +1,17 @@
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { FormScreen } from "@/components/ui/form";
 import { parseEditedHabit, toHabitInput } from "@/domain/inputs";
 import { findPrice } from "@/domain/prices";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { describePriceDates } from "./describeHabit";
 import { HabitFields, type HabitValues } from "./HabitFields";
 import { useProfileChange } from "./useProfileChange";
 
 /** Corrects or removes the price that applies on `date`. */
 export function PriceScreen({ date }: { date: string }): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   // The list as it was on opening, so that a removed price stays on screen until the screen closes.
   const [prices] = useState(useAppData((data) => data.history.prices));

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ui";
 import { DateTimeInputs, Field } from "@/components/ui/form";
 import { addDays, countDaysBetween, getNow, toLocalDate, toTimeOfDay } from "@/domain/calendar";
 import type { DateTimeInput } from "@/domain/inputs";
 import { useClock } from "@/hooks/useAppState";
 import { useParsedField } from "@/hooks/useParsedField";
+import { t } from "@/i18n";
 import type { TimeOfDay } from "@/types/model";
 
 interface QuitDateValues {
@@ -30,7 +30,6 @@ export function QuitDateField<Values extends QuitDateValues>({
   label: string;
   parse(values: Values): unknown;
 }): ReactNode {
-  const { t } = useTranslation();
   const today = useClock(toLocalDate);
   const { value, onChange, error } = useParsedField<QuitDateValues, "quitDateTime">("quitDateTime", (_, values) =>
     parse(values as Values)

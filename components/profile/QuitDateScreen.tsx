@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { RadioList, Row } from "@/components/ui";
 import { Field, FormScreen, TemporalInput } from "@/components/ui/form";
 import { getNow } from "@/domain/calendar";
@@ -15,13 +14,13 @@ import {
 } from "@/domain/quitDateChange";
 import { useAppData, useToday } from "@/hooks/useAppState";
 import { useParsedField } from "@/hooks/useParsedField";
+import { t } from "@/i18n";
 import type { Instant } from "@/types/model";
 import { ModeScreen } from "./ModeScreen";
 import { QuitDateField } from "./QuitDateField";
 import { useProfileChange } from "./useProfileChange";
 
 function RelapseDateField(): ReactNode {
-  const { t } = useTranslation();
   const history = useAppData((data) => data.history);
   const { value, onChange, error } = useParsedField<QuitDateInput, "relapseDate">(
     "relapseDate",
@@ -44,7 +43,6 @@ function QuitDateForm({
   quitAt: Instant;
   initialIntent: QuitDateInput["intent"];
 }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const history = useAppData((data) => data.history);
   const [hasBegun] = useState(() => quitAt <= getNow());

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/ui/form";
 import { parseDailyTarget, type ApproachInput } from "@/domain/inputs";
 import { getLatestTarget } from "@/domain/targets";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { ApproachFields } from "./ApproachFields";
 import { useProfileChange } from "./useProfileChange";
 
 export function TargetScreen(): ReactNode {
-  const { t } = useTranslation();
   const target = useAppData((data) => getLatestTarget(data.history.targets));
   const form = useForm<ApproachInput>({
     mode: "all",

@@ -1,5 +1,5 @@
 import type { ChangeEffects } from "@/domain/changeEffects";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatMoney } from "@/i18n/format";
 import type { Summary } from "@/types/history";
 
@@ -10,30 +10,30 @@ export function describeRetainedTotals({
   currency,
 }: Pick<Summary, "smokeFreeDays" | "saved" | "currency">): string | null {
   const amount = formatMoney(saved, currency);
-  if (smokeFreeDays > 0) return i18n.t("profile.retained.daysAndMoney", { count: smokeFreeDays, amount });
-  return saved > 0 ? i18n.t("profile.retained.money", { amount }) : null;
+  if (smokeFreeDays > 0) return t("profile.retained.daysAndMoney", { count: smokeFreeDays, amount });
+  return saved > 0 ? t("profile.retained.money", { amount }) : null;
 }
 
 export function describeEffects(effects: ChangeEffects): string[] {
   const { hiddenRanges, replacedQuitDate, clearedCheckCount, withdrawsShieldOffer, reopenedGoalNames } = effects;
   return [
-    effects.endsAttempt && i18n.t("profile.effects.endsAttempt"),
+    effects.endsAttempt && t("profile.effects.endsAttempt"),
     ...hiddenRanges.map(({ mode, firstDate, lastDate }) =>
-      i18n.t(`profile.effects.hidden.${mode}`, {
+      t(`profile.effects.hidden.${mode}`, {
         dates:
           firstDate === lastDate
-            ? i18n.t("profile.effects.onDate", { date: formatDate(firstDate) })
-            : i18n.t("profile.effects.betweenDates", {
+            ? t("profile.effects.onDate", { date: formatDate(firstDate) })
+            : t("profile.effects.betweenDates", {
                 firstDate: formatDate(firstDate),
                 lastDate: formatDate(lastDate),
               }),
       })
     ),
-    hiddenRanges.length > 0 && i18n.t("profile.effects.reversible"),
-    replacedQuitDate !== null && i18n.t("profile.effects.replacedQuitDate", { date: formatDate(replacedQuitDate) }),
-    withdrawsShieldOffer && i18n.t("profile.effects.shieldOffer"),
-    clearedCheckCount > 0 && i18n.t("profile.effects.clearedChecks", { count: clearedCheckCount }),
+    hiddenRanges.length > 0 && t("profile.effects.reversible"),
+    replacedQuitDate !== null && t("profile.effects.replacedQuitDate", { date: formatDate(replacedQuitDate) }),
+    withdrawsShieldOffer && t("profile.effects.shieldOffer"),
+    clearedCheckCount > 0 && t("profile.effects.clearedChecks", { count: clearedCheckCount }),
     reopenedGoalNames.length > 0 &&
-      i18n.t("profile.effects.reopenedGoals", { count: reopenedGoalNames.length, names: reopenedGoalNames.join(", ") }),
+      t("profile.effects.reopenedGoals", { count: reopenedGoalNames.length, names: reopenedGoalNames.join(", ") }),
   ].filter((sentence) => sentence !== false);
 }

@@ -1,12 +1,12 @@
 import { addDays } from "@/domain/calendar";
 import { toMinorUnits } from "@/domain/money";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDate, formatMoney, formatNumber } from "@/i18n/format";
 import type { PriceRevision, SmokingHabit } from "@/types/model";
 
 export function describeHabit({ baselinePerDay, packPrice, perPack }: SmokingHabit, currency: string): string {
   const price = formatMoney(toMinorUnits(packPrice, currency), currency);
-  return i18n.t("profile.habit", { baseline: formatNumber(baselinePerDay), price, perPack });
+  return t("profile.habit", { baseline: formatNumber(baselinePerDay), price, perPack });
 }
 
 /** Names the dates that `price` covers. */
@@ -14,7 +14,7 @@ export function describePriceDates(prices: PriceRevision[], price: PriceRevision
   const index = prices.indexOf(price);
   const next = prices.at(index + 1);
   const firstDate = formatDate(price.effectiveDate);
-  if (!next) return index === 0 ? i18n.t("profile.prices.always") : i18n.t("profile.prices.from", { firstDate });
+  if (!next) return index === 0 ? t("profile.prices.always") : t("profile.prices.from", { firstDate });
   const lastDate = formatDate(addDays(next.effectiveDate, -1));
-  return i18n.t(`profile.prices.${index === 0 ? "until" : "between"}`, { firstDate, lastDate });
+  return t(`profile.prices.${index === 0 ? "until" : "between"}`, { firstDate, lastDate });
 }

@@ -1,9 +1,9 @@
 import { memo, type ReactNode, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge, Card, ErrorMessage, Row, Text, Touchable, type BadgeProps } from "@/components/ui";
 import type { MilestoneStatus } from "@/domain/milestones";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { setMilestoneChecked } from "@/store/milestoneActions";
 import type { Milestone } from "@/types/content";
 import { useStyles } from "./MilestoneRow.styles";
@@ -32,7 +32,6 @@ export const MilestoneRow = memo(function MilestoneRow({
   isRestarted,
   ref,
 }: MilestoneRowProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const check = useAction(setMilestoneChecked);
   const isLocked = status === "locked";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import { getMinutesSinceQuit, listMilestones } from "@/domain/milestones";
 import { useAppData, useClock } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 
 const useStyles = createStylesHook((colors) => ({
@@ -26,7 +26,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** The number of Ready milestones, positioned over the icon of the tab button that contains it. */
 export function ReadyCountBadge(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const periods = useAppData((data) => data.history.periods);
   const checks = useAppData((data) => data.milestoneChecks);

@@ -1,11 +1,11 @@
 import { Fragment, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Notice, ScreenFrame, ScrollArea, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { MINUTE_MS } from "@/domain/calendar";
 import { getLastSlipAt, getMinutesSinceQuit, listMilestones, listRestartedMilestones } from "@/domain/milestones";
 import { useAppData, useClock } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/format";
 import { MilestoneRow } from "./MilestoneRow";
 import { useStyles as useRowStyles } from "./MilestoneRow.styles";
@@ -17,7 +17,6 @@ const styles = StyleSheet.create({
 });
 
 export function RecoveryScreen(): ReactNode {
-  const { t } = useTranslation();
   const rowStyles = useRowStyles();
   const periods = useAppData((data) => data.history.periods);
   const checks = useAppData((data) => data.milestoneChecks);

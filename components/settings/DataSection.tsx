@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { EraseRow } from "@/components/backup/EraseRow";
 import { ExportRow } from "@/components/backup/ExportRow";
 import { RestoreRow } from "@/components/backup/RestoreRow";
 import { Card, Section, Text } from "@/components/ui";
 import { toLocalDate } from "@/domain/calendar";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 
 export function DataSection(): ReactNode {
-  const { t } = useTranslation();
   const lastExportAt = useAppData((data) => data.device.lastExportAt);
   return (
     <Section title={t("settings.data")}>

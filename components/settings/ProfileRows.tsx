@@ -1,16 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeHabit } from "@/components/profile/describeHabit";
 import { MODE_ICONS } from "@/components/profile/modeIcons";
 import { Card, ListRow } from "@/components/ui";
 import { getLatestPeriod } from "@/domain/periods";
 import { getLatestTarget } from "@/domain/targets";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatCurrencyName, formatDate, formatTime } from "@/i18n/format";
 
 export function ProfileRows(): ReactNode {
-  const { t } = useTranslation();
   const { history, summary } = useAppData((data) => data);
   const { mode, startAt, startDate } = getLatestPeriod(history.periods);
   const target = getLatestTarget(history.targets);

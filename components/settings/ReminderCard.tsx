@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button, Card, ErrorMessage, ListRow, Notice, Row, SwitchIndicator } from "@/components/ui";
 import { Field, TemporalInput } from "@/components/ui/form";
 import { useAction } from "@/hooks/useAction";
 import { useAppData, useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import {
   areNotificationsBlocked,
   openNotificationSettings,
@@ -15,7 +15,6 @@ import { savePreferences } from "@/store/preferenceActions";
 const isWeb = Platform.OS === "web";
 
 function ReminderTimeField(): ReactNode {
-  const { t } = useTranslation();
   const storedTime = useAppData((data) => data.profile.reminderTime);
   const save = useAction(savePreferences, { repeat: "queue" });
   const [unsavedTime, setUnsavedTime] = useState<string | null>(null);
@@ -38,7 +37,6 @@ function ReminderTimeField(): ReactNode {
 }
 
 export function ReminderCard(): ReactNode {
-  const { t } = useTranslation();
   const isOn = useAppData((data) => data.profile.remindersOn);
   const isBlocked = useAppState(areNotificationsBlocked);
   const needsPermission = useAppState((state) => state.notificationAccess?.permission === "undetermined");

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorLogRow } from "@/components/failure/ErrorLogRow";
 import { Card, ListRow, Screen, Section } from "@/components/ui";
+import { t } from "@/i18n";
 import { DataSection } from "./DataSection";
 import { ProfileRows } from "./ProfileRows";
 import { ReminderCard } from "./ReminderCard";
 import { ThemeCard } from "./ThemeCard";
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen placement="tab" title={t("settings.title")}>
       <Section title={t("settings.profile")}>

@@ -1,17 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Notice, QueryView, Screen, Spinner } from "@/components/ui";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
 import { useIsScreenFocused } from "@/hooks/useOverlay";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import type { TipProductId } from "@/services/types";
 import { showToast } from "@/store/overlayActions";
 import { buyTip, loadTipCatalog, type TipCatalog, type TipResult } from "@/store/supportActions";
 
 function TipTiers({ isAvailable, products }: TipCatalog): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const purchase = useAction(buyTip);
   const [result, setResult] = useState<TipResult>();
@@ -59,7 +58,6 @@ function TipTiers({ isAvailable, products }: TipCatalog): ReactNode {
 }
 
 export function SupportScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t("support.title")} onBack={goBack}>
       <EmptyState icon="heart" title={t("support.thanks")} body={t("support.intro")}>

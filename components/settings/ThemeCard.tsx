@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ErrorMessage, SegmentedControl, Text, type IconName } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { savePreferences } from "@/store/preferenceActions";
 import { THEME_PREFERENCES, type ThemePreference } from "@/types/model";
 
 const THEME_ICONS: Record<ThemePreference, IconName> = { system: "sunMoon", light: "sun", dark: "moon" };
 
 export function ThemeCard(): ReactNode {
-  const { t } = useTranslation();
   const preference = useAppData((data) => data.profile.theme);
   const save = useAction(savePreferences, { repeat: "queue" });
   return (

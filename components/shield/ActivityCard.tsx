@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, Column, ErrorMessage, IconTile, Row, Text, type IconName } from "@/components/ui";
 import type { ShieldProgress } from "@/domain/shield";
+import { t } from "@/i18n";
 import type { LocalDate } from "@/types/model";
 
 export interface ActivityProps {
@@ -20,7 +20,6 @@ interface ActivityCardProps {
 }
 
 export function ActivityCard({ icon, title, detail, isDone, error, children }: ActivityCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card testID="shield-activity">
       <Row gap="md" alignTop>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { BreathingGuide } from "@/components/sos/BreathingGuide";
 import { Button } from "@/components/ui";
 import { SHIELD_BREATHING_SECONDS } from "@/domain/shield";
 import { playHaptic } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/format";
 import { saveShieldProgress } from "@/store/shieldActions";
 import { ActivityCard, type ActivityProps } from "./ActivityCard";
@@ -13,7 +13,6 @@ import { useAutosave } from "./useAutosave";
 const AUTOSAVE_INTERVAL_MS = 5000;
 
 export function BreathingActivity({ slipDate, progress }: ActivityProps): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(saveShieldProgress, { repeat: "queue", tracksPending: false });
   const [isStarted, setIsStarted] = useState(false);
   const [reportedSeconds, setReportedSeconds] = useState(0);

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { CopingPlanOffer } from "@/components/cravings/CopingPlanOffer";
 import { Column, HeroCard, IconTile, LiveText, Text } from "@/components/ui";
 import { countDaysBetween } from "@/domain/calendar";
 import { useAppData } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { loadSlipTrigger } from "@/store/dayQueries";
 import type { Summary } from "@/types/history";
 import type { LocalDate } from "@/types/model";
@@ -13,16 +12,15 @@ import { describeShieldDeadline } from "./shieldLabels";
 
 function describeOutcome({ shieldableDates, streakDays, today }: Summary, slipDate: LocalDate): string {
   if (shieldableDates.length > 0) {
-    return i18n.t("shield.completed.bodyWithOffer", {
+    return t("shield.completed.bodyWithOffer", {
       deadline: describeShieldDeadline(shieldableDates[0], today.date),
     });
   }
   const isInStreak = streakDays >= countDaysBetween(slipDate, today.date);
-  return isInStreak ? i18n.t("shield.completed.body", { count: streakDays }) : i18n.t("day.explanation.shielded");
+  return isInStreak ? t("shield.completed.body", { count: streakDays }) : t("day.explanation.shielded");
 }
 
 export function CompletedShield({ slipDate }: { slipDate: LocalDate }): ReactNode {
-  const { t } = useTranslation();
   const outcome = useAppData(({ summary }) => describeOutcome(summary, slipDate));
   const trigger = useQuery(loadSlipTrigger, { argument: slipDate }).value ?? null;
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Column, ErrorMessage, HeroCard, Icon, LinearProgress, Row, Screen, Text } from "@/components/ui";
 import { countCompletedActivities, getShieldProgress, SHIELD_ACTIVITY_COUNT } from "@/domain/shield";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
 import { useRetainScreen } from "@/hooks/useOverlay";
+import { t } from "@/i18n";
 import { saveShieldProgress } from "@/store/shieldActions";
 import type { LocalDate } from "@/types/model";
 import { BreathingActivity } from "./BreathingActivity";
@@ -15,7 +15,6 @@ import { WalkActivity } from "./WalkActivity";
 
 /** Completes a shield whose last activity was done while its offer was closed. */
 function CompleteButton({ slipDate }: { slipDate: LocalDate }): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(saveShieldProgress);
   return (
     <>
@@ -26,7 +25,6 @@ function CompleteButton({ slipDate }: { slipDate: LocalDate }): ReactNode {
 }
 
 export function OpenShield({ slipDate }: { slipDate: LocalDate }): ReactNode {
-  const { t } = useTranslation();
   const { streakDays, shieldableDates, today } = useAppData((data) => data.summary);
   const progress = useAppData((data) => getShieldProgress(data.history.shieldAttempts, slipDate));
   useRetainScreen(true);

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage, Text } from "@/components/ui";
 import { isReflectionComplete, parseReflectionDraft } from "@/domain/inputs";
 import { tryParse } from "@/hooks/describeError";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { saveShieldProgress } from "@/store/shieldActions";
 import { ActivityCard, type ActivityProps } from "./ActivityCard";
 import { ReflectionField } from "./ReflectionField";
@@ -14,7 +14,6 @@ import { useAutosave } from "./useAutosave";
 const AUTOSAVE_INTERVAL_MS = 1500;
 
 function DraftForm({ slipDate, progress }: ActivityProps): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(saveShieldProgress);
   const saveDraft = useAction(saveShieldProgress, { repeat: "queue", tracksPending: false });
   const storedDraft = progress.reflectionDraft ?? "";
@@ -47,7 +46,6 @@ function DraftForm({ slipDate, progress }: ActivityProps): ReactNode {
 }
 
 export function ReflectionActivity({ slipDate, progress }: ActivityProps): ReactNode {
-  const { t } = useTranslation();
   const isDone = isReflectionComplete(progress.reflection);
   return (
     <ActivityCard

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/form";
 import { Limits } from "@/constants/limits";
 import { parseReflection } from "@/domain/inputs";
+import { t } from "@/i18n";
 
 /** The `reflection` field of the surrounding form. */
 export function ReflectionField(): ReactNode {
-  const { t } = useTranslation();
   return (
     <TextField
       name="reflection"

@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon, ListRow } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { ShieldAttempt } from "@/types/model";
 
 /** Shows the reflection or draft of `attempt`. The draft of an open offer continues on the shield screen. */
 export function ReflectionRow({ attempt }: { attempt: ShieldAttempt }): ReactNode {
-  const { t } = useTranslation();
   const { slipDate, reflection, reflectionDraft } = attempt;
   const isOpenDraft = useAppData(({ summary }) => !reflection && summary.shieldableDates.includes(slipDate));
   return (

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, PromptCard } from "@/components/ui";
 import { countCompletedActivities, getShieldProgress } from "@/domain/shield";
 import { useAppData, useToday } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { describeShieldDeadline } from "./shieldLabels";
 
 /** One card for every open offer. It leads to the one with the earliest deadline. */
 export function ShieldOfferCard({ testID = "shield-offer" }: { testID?: string }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const [slipDate, nextSlipDate] = useAppData((data) => data.summary.shieldableDates);
   const doneCount = useAppData(({ history }) =>

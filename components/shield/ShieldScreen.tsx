@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, EmptyState, Screen } from "@/components/ui";
 import { findDayRecord } from "@/domain/dayStatus";
 import { findReflectionAttempt } from "@/domain/dayTimeline";
 import { goBack } from "@/hooks/navigation";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { CompletedShield } from "./CompletedShield";
 import { OpenShield } from "./OpenShield";
 import { ReflectionRow } from "./ReflectionRow";
@@ -13,7 +13,6 @@ import { describeShieldDenial } from "./shieldLabels";
 
 /** The shield of the slip to which `date` belongs. `date` is an unchecked link parameter. */
 export function ShieldScreen({ date }: { date: string }): ReactNode {
-  const { t } = useTranslation();
   const { days, shieldableDates } = useAppData((data) => data.summary);
   const day = findDayRecord(days, date);
   const slipDate = day?.slipDate ?? date;

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { saveShieldProgress } from "@/store/shieldActions";
 import { ActivityCard, type ActivityProps } from "./ActivityCard";
 
 export function WalkActivity({ slipDate, progress: { walkDone } }: ActivityProps): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(saveShieldProgress);
   return (
     <ActivityCard

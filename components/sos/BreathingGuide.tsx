@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { Badge, Column, IconButton, LiveText, Row, Text } from "@/components/ui";
 import { Size, Spacing } from "@/constants/layout";
@@ -7,6 +6,7 @@ import { getBreathProgress, type BreathPhase } from "@/domain/breathing";
 import { playPulses } from "@/hooks/haptics";
 import { useElapsedSeconds } from "@/hooks/useElapsedSeconds";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/format";
 import { BreathingCircle } from "./BreathingCircle";
 import { KeepAwake } from "./KeepAwake";
@@ -40,7 +40,6 @@ export function BreathingGuide({
   onTargetReached,
   showsCountdown,
 }: BreathingGuideProps): ReactNode {
-  const { t } = useTranslation();
   const [isPaused, setIsPaused] = useState(false);
   const isRunning = useIsScreenVisible() && !isPaused;
   const elapsedSeconds = useElapsedSeconds(isRunning, initialSeconds);

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge, Column, Row, Text, type IconName } from "@/components/ui";
 import { TrendChart, type ChartPoint } from "@/components/ui/TrendChart";
@@ -13,6 +12,7 @@ import {
   type CravingPhase,
 } from "@/domain/cravingGuidance";
 import { useClock } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/format";
 import type { EpisodeProps } from "./episodeProps";
 
@@ -35,7 +35,6 @@ function ElapsedTime({ episode }: EpisodeProps): ReactNode {
 }
 
 function CurveChart({ episode }: EpisodeProps): ReactNode {
-  const { t } = useTranslation();
   const position = useClock((nowMs) => getCurvePosition(getElapsedSeconds(episode, nowMs)));
   return (
     <TrendChart
@@ -50,7 +49,6 @@ function CurveChart({ episode }: EpisodeProps): ReactNode {
 
 /** The phase, the episode's clock, the position on the curve and the rule of thumb. */
 export function CravingCurve({ episode }: EpisodeProps): ReactNode {
-  const { t } = useTranslation();
   const phase = useClock((nowMs) => getCravingPhase(getElapsedSeconds(episode, nowMs)));
   return (
     <Column gap="none">

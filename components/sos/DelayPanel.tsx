@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge, Button, Column, RingProgress, Text } from "@/components/ui";
 import { isCheckDue } from "@/domain/cravingEpisode";
 import { DELAY_SECONDS } from "@/domain/cravingTimer";
 import { useAppContext, useClock } from "@/hooks/useAppState";
 import { useRemainingSeconds, useTimerStatus } from "@/hooks/useDelayProgress";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/format";
 import { startDelayTimer } from "@/store/episodeActions";
 import { CIRCLE_DIAMETER } from "./BreathingCircle";
@@ -13,7 +13,6 @@ import type { EpisodeProps } from "./episodeProps";
 
 /** Screen readers skip the children of a progress bar, so its label repeats the time. */
 function TimerRing({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const remainingSeconds = useRemainingSeconds() ?? DELAY_SECONDS;
   return (
     <RingProgress
@@ -27,7 +26,6 @@ function TimerRing({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function DelayPanel({ episode }: EpisodeProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const status = useTimerStatus();
   // From 5:00 the footer holds the answers to "How is it now?" in place of the start button.

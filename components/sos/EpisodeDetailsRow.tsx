@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TRIGGER_ICONS, TriggerChips } from "@/components/log/TriggerChips";
 import { Dialog, Icon, Row, Text, Touchable, type IconName } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
@@ -7,6 +6,7 @@ import { Limits } from "@/constants/limits";
 import type { CravingDetails } from "@/domain/cravingEvent";
 import { useAppContext } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { setEpisodeDetails } from "@/store/episodeActions";
 import type { EpisodeProps } from "./episodeProps";
 import { IntensityScale } from "./IntensityScale";
@@ -48,7 +48,6 @@ function DetailButton({ icon, placeholder, value, ...props }: DetailButtonProps)
 
 /** The optional trigger and strength. Each opens a dialog that closes on the first choice. */
 export function EpisodeDetailsRow({ episode }: EpisodeProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const [openField, setOpenField] = useState<"trigger" | "intensity" | null>(null);
   const { trigger, intensityBefore: intensity } = episode.event;

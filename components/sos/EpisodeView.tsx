@@ -1,10 +1,10 @@
 import { useMemo, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { PanResponder, StyleSheet, View, type ScrollView } from "react-native";
 import { HistoryLink } from "@/components/cravings/HistoryLink";
 import { Column, Icon, IconButton, Row, ScreenFrame, ScreenScroll, SegmentedControl } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { recordToolUse } from "@/store/episodeActions";
 import { CRAVING_TOOLS, type CravingTool } from "@/types/model";
 import { Countdown } from "./Countdown";
@@ -24,7 +24,6 @@ const SWIPE_DISTANCE = 60;
 const styles = StyleSheet.create({ toolbar: { paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs } });
 
 export function EpisodeView({ episode, onClose }: EpisodeProps & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const hasProfile = useAppState((state) => state.data !== null);
   const hasTimer = episode.timerEndsAt !== null;

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeCravingTime } from "@/components/cravings/cravingLabels";
 import { buildLogHref } from "@/components/cravings/logHref";
 import { TriggerChips } from "@/components/log/TriggerChips";
@@ -10,6 +9,7 @@ import { isEpisodeExpired, type Episode } from "@/domain/cravingEpisode";
 import { playHaptic } from "@/hooks/haptics";
 import { useAppContext, useAppState, useClock, useToday } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
+import { t } from "@/i18n";
 import { answerEpisode, setEpisodeDetails } from "@/store/episodeActions";
 import { setFollowUpOpen } from "@/store/overlayActions";
 import type { CravingEvent } from "@/types/model";
@@ -23,7 +23,6 @@ interface QuestionSheetProps {
 }
 
 function QuestionSheet({ episode, onAnswer, onClosed }: QuestionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const today = useToday();
   const isLate = useClock((nowMs) => isEpisodeExpired(episode, nowMs));

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -8,6 +7,7 @@ import { TypeScale } from "@/constants/typeScale";
 import { getCompletedMinutes, getGuidanceStep } from "@/domain/cravingGuidance";
 import { useAppContext, useClock } from "@/hooks/useAppState";
 import { useWordingContext } from "@/hooks/useWordingContext";
+import { t } from "@/i18n";
 import type { EpisodeProps } from "./episodeProps";
 import { formatMinutesInWords } from "./formatMinutesInWords";
 
@@ -15,7 +15,6 @@ import { formatMinutesInWords } from "./formatMinutesInWords";
 const styles = StyleSheet.create({ frame: { minHeight: 2.5 * TypeScale.lead.lineHeight, justifyContent: "center" } });
 
 export function GuidanceText({ episode }: EpisodeProps): ReactNode {
-  const { t } = useTranslation();
   const step = useStore(
     useAppContext().clockStore,
     useShallow(({ nowMs }) => getGuidanceStep(episode, nowMs))

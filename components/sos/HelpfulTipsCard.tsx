@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, Column, ErrorMessage, IconButton, Row, Text } from "@/components/ui";
 import { TIPS } from "@/content";
 import { getTipText, isTipHelpful } from "@/domain/tips";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
 import { useWordingContext } from "@/hooks/useWordingContext";
+import { t } from "@/i18n";
 import { setTipHelpful } from "@/store/copingActions";
 
 /** The tips that the user marked as helpful. Renders nothing without one. */
 export function HelpfulTipsCard(): ReactNode {
-  const { t } = useTranslation();
   const wordingContext = useWordingContext();
   const tipStates = useAppData((data) => data.tipStates);
   const setHelpful = useAction(setTipHelpful);

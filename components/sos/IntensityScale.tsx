@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup, Row, Text } from "@/components/ui";
 import { Field } from "@/components/ui/form/Field";
 import { Limits } from "@/constants/limits";
+import { t } from "@/i18n";
 
 const OPTIONS = Array.from({ length: Limits.maxIntensity }, (_, index) => ({
   value: index + 1,
@@ -17,7 +17,6 @@ interface IntensityScaleProps {
 }
 
 export function IntensityScale({ label, value, onChange }: IntensityScaleProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Field label={label}>
       <ChipGroup

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Text as NativeText } from "react-native";
 import { useCopingPlanText } from "@/components/cravings/useCopingPlanText";
 import { ActiveGoalLine } from "@/components/goals/ActiveGoalLine";
 import { Card, Column, Icon, Row, Text, Touchable } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { Trigger } from "@/types/model";
 
 /** Longer text is set in a smaller style, so that the card stays in view. */
@@ -13,7 +13,6 @@ const MAX_LARGE_TEXT_LENGTH = 70;
 
 /** The reason for quitting, the active goal and the coping plan for `trigger`. A press opens their editor. */
 export function MotivationCard({ trigger }: { trigger: Trigger | null }): ReactNode {
-  const { t } = useTranslation();
   const reason = useAppData((data) => data.profile.quitReason);
   const planText = useCopingPlanText(trigger);
   return (

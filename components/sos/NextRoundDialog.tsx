@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { QuitlineList } from "@/components/help/QuitlineList";
 import { Column, Dialog, ListRow, Text } from "@/components/ui";
 import { getCompletedMinutes } from "@/domain/cravingGuidance";
 import { useClock } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import type { EpisodeProps } from "./episodeProps";
 import { formatMinutesInWords } from "./formatMinutesInWords";
 
@@ -14,7 +14,6 @@ interface NextRoundDialogProps extends EpisodeProps {
 
 /** The options after "Still strong". */
 export function NextRoundDialog({ episode, onStartRound, onClose }: NextRoundDialogProps): ReactNode {
-  const { t } = useTranslation();
   const duration = formatMinutesInWords(useClock((nowMs) => getCompletedMinutes(episode, nowMs)));
   return (
     <Dialog

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppState } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
+import { t } from "@/i18n";
 import { areNotificationsBlocked, openExactAlarmSettings } from "@/store/notificationAccess";
 
 /** While the timer runs, says if its notification is blocked or may be late. */
 export function NotificationNotice(): ReactNode {
-  const { t } = useTranslation();
   const isBlocked = useAppState(areNotificationsBlocked);
   const lacksExactAlarms = useAppState(
     ({ notificationAccess }) => notificationAccess?.permission === "granted" && notificationAccess.lacksExactAlarms

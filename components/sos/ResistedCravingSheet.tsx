@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { CopingPlanOffer } from "@/components/cravings/CopingPlanOffer";
 import { HistoryLink } from "@/components/cravings/HistoryLink";
 import { Button, Column, HeroCard, IconTile, Row, Text } from "@/components/ui";
@@ -7,13 +6,13 @@ import { Sheet } from "@/components/ui/sheet/Sheet";
 import { useAppState, useToday } from "@/hooks/useAppState";
 import { useResistedCount } from "@/hooks/useCravingQueries";
 import { useWordingContext } from "@/hooks/useWordingContext";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import type { CravingEvent } from "@/types/model";
 import { SaveErrorNotice } from "./SaveErrorNotice";
 
 /** Follows a No, with the count for the date of `event` and the offer of a coping plan. */
 export function ResistedCravingSheet({ event, onClosed }: { event: CravingEvent; onClosed(): void }): ReactNode {
-  const { t } = useTranslation();
   const context = useWordingContext();
   const hasSaveError = useAppState((state) => state.craving.hasSaveError);
   const { localDate, trigger } = event;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, LiveText, Row } from "@/components/ui";
 import { isCheckDue } from "@/domain/cravingEpisode";
 import { useAppContext, useClock } from "@/hooks/useAppState";
 import { useTimerStatus } from "@/hooks/useDelayProgress";
+import { t } from "@/i18n";
 import { recordStillStrong, startDelayTimer, stopDelayTimer } from "@/store/episodeActions";
 import type { EpisodeProps } from "./episodeProps";
 import { NextRoundDialog } from "./NextRoundDialog";
@@ -15,7 +15,6 @@ interface SosActionsProps extends EpisodeProps {
 }
 
 export function SosActions({ episode, onTimerStart, onClose }: SosActionsProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const isTimerRunning = useTimerStatus() === "running";
   const isAsking = useClock((nowMs) => isCheckDue(episode, nowMs));

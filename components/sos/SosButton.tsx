@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import { isEpisodeExpired } from "@/domain/cravingEpisode";
 import { useAppState, useClock } from "@/hooks/useAppState";
 import { useRemainingSeconds } from "@/hooks/useDelayProgress";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/format";
 
 /** Opens SOS, and shows the Delay timer until its episode expires. */
 export function SosButton({ testID = "sos-open" }: { testID?: string }): ReactNode {
-  const { t } = useTranslation();
   const timedEpisode = useAppState(({ craving }) => (craving.episode?.timerEndsAt ? craving.episode : null));
   const hasTimer = useClock((nowMs) => timedEpisode !== null && !isEpisodeExpired(timedEpisode, nowMs));
   const remainingSeconds = useRemainingSeconds();

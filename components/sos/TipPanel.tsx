@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TRIGGER_ICONS } from "@/components/log/TriggerChips";
 import { Badge, Button, ErrorMessage, HeroCard, LiveText, Row } from "@/components/ui";
 import { TypeScale } from "@/constants/typeScale";
@@ -7,6 +6,7 @@ import { drawTip, getTipText, isTipHelpful } from "@/domain/tips";
 import { useAction } from "@/hooks/useAction";
 import { useAppState } from "@/hooks/useAppState";
 import { useWordingContext } from "@/hooks/useWordingContext";
+import { t } from "@/i18n";
 import { saveTipRotation, setTipHelpful } from "@/store/copingActions";
 import type { Trigger } from "@/types/model";
 
@@ -14,7 +14,6 @@ import type { Trigger } from "@/types/model";
 const TIP_TEXT_STYLE = { minHeight: 4 * TypeScale.lead.lineHeight };
 
 export function TipPanel({ trigger }: { trigger: Trigger | null }): ReactNode {
-  const { t } = useTranslation();
   const storedTipStates = useAppState((state) => state.data?.tipStates);
   const tipStates = storedTipStates ?? [];
   const wordingContext = useWordingContext();

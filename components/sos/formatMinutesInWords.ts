@@ -1,7 +1,7 @@
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 
 /** Returns "ten minutes" for 10, and digits for a `count` that the catalog does not spell out. */
 export function formatMinutesInWords(count: number): string {
-  const wordsByCount: Partial<Record<number, string>> = i18n.t("sos.guidance.minutesInWords", { returnObjects: true });
-  return wordsByCount[count] ?? i18n.t("common.duration.minutes", { count });
+  const wordsByCount: Partial<Record<number, string>> = t("sos.guidance.minutesInWords", { returnObjects: true });
+  return wordsByCount[count] ?? t("common.duration.minutes", { count });
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, Row, SegmentedControl, Text } from "@/components/ui";
 import { countGapDays, GAP_KINDS, getGapKind, listRecentDays } from "@/domain/stats";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import { DailyBars } from "./DailyBars";
 import { describeCountOrGap, GAP_SYMBOLS } from "./gapLabels";
@@ -10,7 +10,6 @@ import { describeCountOrGap, GAP_SYMBOLS } from "./gapLabels";
 const DAY_COUNTS = [7, 30];
 
 export function DailyChartCard(): ReactNode {
-  const { t } = useTranslation();
   const history = useAppData((data) => data.history);
   const summary = useAppData((data) => data.summary);
   const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);

@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { HeroCard, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { countUnconfirmedSmokeFreeDays } from "@/domain/stats";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney, formatNumber } from "@/i18n/format";
 
 const styles = StyleSheet.create({ total: { alignItems: "baseline", columnGap: Spacing.sm } });
 
 export function SmokeFreeHero(): ReactNode {
-  const { t } = useTranslation();
   const summary = useAppData((data) => data.summary);
   const { smokeFreeDays, saved, unconfirmedSaved, currency } = summary;
   const unconfirmedDayCount = countUnconfirmedSmokeFreeDays(summary);

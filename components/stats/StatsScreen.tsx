@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { BelowFold, Screen } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { DailyChartCard } from "./DailyChartCard";
 import { SmokeFreeHero } from "./SmokeFreeHero";
 import { TriggerSection } from "./TriggerSection";
 import { WeeklySavingsCard, WeeklySpendingCard } from "./WeeklyCards";
 
 export function StatsScreen(): ReactNode {
-  const { t } = useTranslation();
   const hasLogs = useAppData((data) => data.history.dayTotals.size > 0);
   const hasQuitHistory = useAppData(({ summary }) => summary.mode === "quit" && summary.smokeFreeDays > 0);
   return (

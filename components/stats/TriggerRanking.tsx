@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TRIGGER_ICONS } from "@/components/log/TriggerChips";
 import { Card, Column, Icon, LinearProgress, Row, Text } from "@/components/ui";
 import { rankTriggers, type TriggerCount } from "@/domain/stats";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 
 interface TriggerRankingProps {
@@ -13,7 +13,6 @@ interface TriggerRankingProps {
 }
 
 export function TriggerRanking({ title, caption, counts, rowTestID }: TriggerRankingProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card>
       <Column gap="none">

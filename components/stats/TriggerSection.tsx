@@ -1,17 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { describeDateRange } from "@/components/day/dayLabels";
 import { Card, EmptyState, ListRow, QueryView } from "@/components/ui";
 import type { TriggerCounts } from "@/db/triggerQueries";
 import { useAppState, useToday } from "@/hooks/useAppState";
 import { useQuery } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { loadTriggerCounts } from "@/store/queries";
 import { TriggerRanking } from "./TriggerRanking";
 
 function TriggerCards({ logs, cravings }: TriggerCounts): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       {!logs && !cravings && <EmptyState icon="chartColumn" title={t("stats.emptyTitle")} body={t("stats.empty")} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { filterSavingWeeks, listWeekTotals, type WeekTotals } from "@/domain/stats";
 import { useAppData, useCurrency } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { getFirstWeekday } from "@/i18n/deviceLocale";
 import { formatMoney, formatMoneyChange } from "@/i18n/format";
 import { describeGaps } from "./gapLabels";
@@ -14,7 +14,6 @@ function useWeekTotals(): WeekTotals[] {
 }
 
 export function WeeklySpendingCard(): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const rows = useWeekTotals().map(({ days, spent, gapKind }) => ({
     startDate: days[0].date,
@@ -26,7 +25,6 @@ export function WeeklySpendingCard(): ReactNode {
 }
 
 export function WeeklySavingsCard(): ReactNode {
-  const { t } = useTranslation();
   const currency = useCurrency();
   const rows = filterSavingWeeks(useWeekTotals()).map(({ days, saved, smokeFreeDayCount, gapKind }): WeekRow => {
     const row = { startDate: days[0].date, amount: saved };

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { Card, Column, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { formatDatePart } from "@/i18n/format";
 import type { LocalDate, MinorUnits } from "@/types/model";
 
@@ -25,7 +25,6 @@ function describeWeek({ startDate, details }: WeekRow): string {
 
 /** The bars are horizontal, so that each amount fits above its bar on a narrow phone. */
 export function WeeklyChart({ title, rows, testID }: { title: string; rows: WeekRow[]; testID: string }): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const maxAmount = Math.max(...rows.map((row) => row.amount));
   const label = rows.map((row) => `${describeWeek(row)}: ${row.valueLabel}`).join(". ");

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ActionState } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { Button } from "./Button";
 import { ErrorMessage } from "./ErrorMessage";
 import { Column, Row } from "./Flex";
@@ -36,7 +36,6 @@ export function Dialog({
   isDestructive,
   action,
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isBusy = action?.status === "pending";
   const dismissDialog = (): void => {
@@ -85,7 +84,6 @@ export function Dialog({
 }
 
 export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): ReactNode {
-  const { t } = useTranslation();
   const { title, body, confirm, cancel } = t("common.discard", { returnObjects: true });
   return <Dialog isDestructive title={title} body={body} confirmLabel={confirm} cancelLabel={cancel} {...props} />;
 }

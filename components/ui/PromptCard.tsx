@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Spacing } from "@/constants/layout";
+import { t } from "@/i18n";
 import { IconButton } from "./Button";
 import { Card } from "./Card";
 import { Column, Row } from "./Flex";
@@ -40,7 +40,6 @@ export function PromptCard({
   testID,
   children,
 }: PromptCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card tone={untinted ? undefined : tone} gap="sm" testID={testID}>
       <Row gap="md" alignTop>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Query } from "@/hooks/useQuery";
+import { t } from "@/i18n";
 import { Button } from "./Button";
 import { ErrorMessage } from "./ErrorMessage";
 import { Column } from "./Flex";
@@ -14,7 +14,6 @@ export function QueryView<Value>({
   query: Query<Value>;
   children(value: Value): ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   if (query.status === "loaded") return children(query.value);
   if (query.status === "loading") return <Spinner />;
   return (

@@ -1,11 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, View, type GestureResponderHandlers } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Spacing } from "@/constants/layout";
 import { useIsScreenFocused, useIsSheetOpen } from "@/hooks/useOverlay";
 import { useTheme } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { IconButton } from "./Button";
 import { Column, Row } from "./Flex";
 import { useStyles } from "./Screen.styles";
@@ -44,7 +44,6 @@ export function ScreenFrame({
   placement,
   children,
 }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
 import { Radius, Shadow, Size, Spacing } from "@/constants/layout";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { hideToast } from "@/store/overlayActions";
 import { Row } from "./Flex";
 import { Icon } from "./Icon";
@@ -28,7 +28,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** Draws the current toast at `position` in its parent. Only the screen or sheet that is in front mounts one. */
 export function ToastOutlet({ position }: { position: Pick<ViewStyle, "top" | "bottom"> }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const styles = useStyles();
   const toast = useAppState((state) => state.toast);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { SosButton } from "@/components/sos/SosButton";
 import { IconButton, ScreenFrame, ScrollArea } from "@/components/ui";
+import { t } from "@/i18n";
 import { useStyles } from "./Celebration.styles";
 
 interface CelebrationFrameProps {
@@ -13,7 +13,6 @@ interface CelebrationFrameProps {
 }
 
 export function CelebrationFrame({ title, actions, onClose, children }: CelebrationFrameProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <ScreenFrame
       placement="modal"

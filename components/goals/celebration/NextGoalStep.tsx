@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, Column, ErrorMessage, LiveText, Text } from "@/components/ui";
 import type { GoalProgress } from "@/domain/goalFunding";
 import { sumFunding } from "@/domain/goals";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { setGoalPurchased } from "@/store/goalActions";
 import { FundingChart } from "../FundingChart";
@@ -22,7 +22,6 @@ interface NextGoalStepProps {
 }
 
 export function NextGoalStep({ goals, onUndone, onClose }: NextGoalStepProps): ReactNode {
-  const { t } = useTranslation();
   const funding = useAppData((data) => data.goalFunding);
   const purchase = useAction(setGoalPurchased);
   const { activeGoal, projection } = funding;

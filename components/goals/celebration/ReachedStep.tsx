@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge, Button, Card, Column, ErrorMessage, Row, Text } from "@/components/ui";
 import type { GoalProgress } from "@/domain/goalFunding";
@@ -8,6 +7,7 @@ import { sumFunding } from "@/domain/goals";
 import { useAction } from "@/hooks/useAction";
 import { useCurrency } from "@/hooks/useAppState";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { t } from "@/i18n";
 import { formatMoney } from "@/i18n/format";
 import { setGoalPurchased } from "@/store/goalActions";
 import { ContributionFigures } from "../ContributionFigures";
@@ -26,7 +26,6 @@ interface ReachedStepProps {
 }
 
 function PurchaseList({ goals, onPurchase }: { goals: GoalProgress[]; onPurchase(goalId: string): void }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const currency = useCurrency();
   return (
@@ -56,7 +55,6 @@ function PurchaseList({ goals, onPurchase }: { goals: GoalProgress[]; onPurchase
 }
 
 export function ReachedStep({ goals, onAnswered, onClose }: ReachedStepProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const currency = useCurrency();
   const isMotionReduced = useReducedMotion();

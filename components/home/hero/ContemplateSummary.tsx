@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, Row, Text } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { SinceLastLog } from "./ElapsedFigures";
 import { StreakBadges } from "./Streak";
 
 function TodayFigure(): ReactNode {
-  const { t } = useTranslation();
   const count = useAppData((data) => data.summary.today.count);
   return (
     <Column gap="none">

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/domain/calendar";
 import { splitDuration } from "@/domain/homeHero";
 import { useAppData, useClock } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 import type { Instant } from "@/types/model";
 
@@ -22,7 +22,6 @@ interface ElapsedTimeProps extends FigureProps {
 const styles = StyleSheet.create({ inline: { maxWidth: "100%" } });
 
 function ElapsedTime({ since, variant = "subheading", zeroLabel }: ElapsedTimeProps): ReactNode {
-  const { t } = useTranslation();
   const includesSeconds = (durationMs: number): boolean => variant === "display" && durationMs < HOUR_MS;
   const elapsedMs = useClock((nowMs) => {
     const exactMs = Math.max(0, nowMs - Date.parse(since));
@@ -61,14 +60,12 @@ function LabelledElapsedTime({ label, ...props }: ElapsedTimeProps & { label: st
 }
 
 export function SmokeFreeTime(props: FigureProps): ReactNode {
-  const { t } = useTranslation();
   const since = useAppData((data) => data.summary.smokeFreeSince);
   return since && <LabelledElapsedTime label={t("home.smokeFreeFor")} since={since} {...props} />;
 }
 
 /** After a whole date without a timed entry, the label names the last log, because more may have been smoked. */
 export function SinceLastLog(props: FigureProps): ReactNode {
-  const { t } = useTranslation();
   const since = useAppData((data) => data.summary.lastSmokedAt);
   const isRecent = useAppData((data) => data.summary.days.slice(-2).some((day) => day.lastAt !== null));
   if (!since) {

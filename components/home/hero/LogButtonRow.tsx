@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { showRemovedLogToast } from "@/components/log/showRemovedLogToast";
 import { ErrorMessage, IconButton, Row } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext, useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { undoLastLog } from "@/store/logActions";
 
 function UndoButton({ onPress }: { onPress(): void }): ReactNode {
-  const { t } = useTranslation();
   const canUndo = useAppData((data) => data.undoableLog !== null);
   return (
     <IconButton
@@ -24,7 +23,6 @@ function UndoButton({ onPress }: { onPress(): void }): ReactNode {
 
 /** `children`, followed by Undo and the + that opens the Log sheet. */
 export function LogButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const undo = useAction(undoLastLog);
 

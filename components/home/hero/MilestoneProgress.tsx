@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Icon, RingProgress, Row, Text, Touchable } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { HOUR_MS, MINUTE_MS } from "@/domain/calendar";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { Milestone } from "@/types/content";
 import { useNextMilestone } from "../useNextMilestone";
 
@@ -15,11 +14,10 @@ const RING_SIZE = 84;
 const styles = StyleSheet.create({ link: { paddingVertical: Spacing.md, marginVertical: -Spacing.md } });
 
 function formatShortOffset({ offsetMinutes, offsetLabel }: Milestone): string {
-  return offsetMinutes * MINUTE_MS < HOUR_MS ? `${offsetMinutes} ${i18n.t("home.units.minutes")}` : offsetLabel;
+  return offsetMinutes * MINUTE_MS < HOUR_MS ? `${offsetMinutes} ${t("home.units.minutes")}` : offsetLabel;
 }
 
 export function MilestoneRing(): ReactNode {
-  const { t } = useTranslation();
   const next = useNextMilestone();
   return (
     <RingProgress
@@ -41,7 +39,6 @@ export function MilestoneRing(): ReactNode {
 }
 
 export function MilestoneLink(): ReactNode {
-  const { t } = useTranslation();
   const next = useNextMilestone();
   return (
     <Touchable style={styles.link} testID="next-milestone" onPress={() => router.navigate("/recovery")}>

@@ -1,17 +1,16 @@
 import { memo, useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { createStore, useStore } from "zustand";
 import { Button, ErrorMessage } from "@/components/ui";
 import { DurationMs } from "@/constants/layout";
 import { playHaptic } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { saveLog } from "@/store/logActions";
 import { LogButtonRow } from "./LogButtonRow";
 import { QuickTriggers } from "./QuickTriggers";
 import { TodayMark } from "./TodayMark";
 
 const QuickLogRow = memo(function QuickLogRow({ onLogged }: { onLogged(logId?: string): void }): ReactNode {
-  const { t } = useTranslation();
   const save = useAction(saveLog, { repeat: "queue", tracksPending: false });
 
   const logCigarette = async (): Promise<void> => {

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Column, ErrorMessage, LiveText, Row, Text, Touchable } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
 import { createStylesHook } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { saveLog } from "@/store/logActions";
 import { TRIGGERS } from "@/types/model";
 
@@ -24,7 +24,6 @@ const useStyles = createStylesHook((colors) => ({
 
 /** Sets the trigger of the entry with `logId` in one tap. Renders nothing once that entry is not today's latest. */
 export function QuickTriggers({ logId }: { logId: string }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const log = useAppData((data) => data.undoableLog);
   const save = useAction(saveLog);

@@ -1,18 +1,17 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, IconTile, Row, Text } from "@/components/ui";
 import { countDaysBetween, DAY_MS } from "@/domain/calendar";
 import { isBeforeQuitTime } from "@/domain/homeHero";
 import { getLatestPeriod } from "@/domain/periods";
 import { useAppData } from "@/hooks/useAppState";
 import { useLiveData } from "@/hooks/useLiveData";
+import { t } from "@/i18n";
 import { formatDate, formatDuration, formatTime } from "@/i18n/format";
 import { StreakBadges } from "./Streak";
 import { TodayCount } from "./Today";
 
 /** Renders nothing unless the quit time is in the future. */
 export function QuitCountdown({ variant }: { variant: "display" | "figure" }): ReactNode {
-  const { t } = useTranslation();
   const { startAt, startDate } = useAppData((data) => getLatestPeriod(data.history.periods));
   const remainingTime = useLiveData(({ history, summary }, nowMs) => {
     if (!isBeforeQuitTime(history.periods, nowMs)) return null;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, RingProgress, Row, Text } from "@/components/ui";
 import { getLatestTarget } from "@/domain/targets";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { SinceLastLog } from "./ElapsedFigures";
 import { QuitCountdown } from "./QuitCountdown";
 import { SlipMessage } from "./SlipMessage";
@@ -12,7 +12,6 @@ import { TodayBadge, TodayCount } from "./Today";
 const RING_SIZE = 112;
 
 function TargetRing(): ReactNode {
-  const { t } = useTranslation();
   const count = useAppData((data) => data.summary.today.count);
   const target = useAppData((data) => data.summary.today.target);
   const caption = target === null ? t("home.target.none") : t("home.target.ofTarget", { target });
@@ -28,7 +27,6 @@ function TargetRing(): ReactNode {
 }
 
 function TargetNote(): ReactNode {
-  const { t } = useTranslation();
   const note = useAppData(({ history, summary: { today } }) => {
     const target = getLatestTarget(history.targets);
     if (target !== null && target !== today.target) return t("home.target.startsTomorrow", { target });

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeRetainedTotals } from "@/components/profile/changeLabels";
 import { Column, Text } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 export function SlipMessage(): ReactNode {
-  const { t } = useTranslation();
   // In reduce mode, a negative balance leaves Saved only at midnight.
   const totals = useAppData(({ summary }) =>
     describeRetainedTotals({ ...summary, saved: summary.saved + Math.min(0, summary.pending) })

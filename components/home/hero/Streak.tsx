@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge, Row, Text } from "@/components/ui";
 import { isSavingPeriod } from "@/domain/periods";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 const styles = StyleSheet.create({
   figure: { alignItems: "baseline", maxWidth: "100%" },
@@ -11,14 +11,12 @@ const styles = StyleSheet.create({
 });
 
 function ShieldedBadge(): ReactNode {
-  const { t } = useTranslation();
   const count = useAppData((data) => data.summary.shieldedDaysInStreak);
   return count > 0 && <Badge tone="hero" icon="shieldCheck" label={t("home.shieldedDays", { count })} />;
 }
 
 /** The longest streak and the total of smoke-free days. Renders nothing unless one exceeds the current streak. */
 export function StreakRecord(): ReactNode {
-  const { t } = useTranslation();
   const text = useAppData(({ summary: { streakDays, longestStreakDays, smokeFreeDays } }) => {
     if (Math.max(longestStreakDays, smokeFreeDays) <= streakDays) return null;
     const longestStreak = t("home.longestStreak", { count: longestStreakDays });
@@ -36,7 +34,6 @@ export function StreakRecord(): ReactNode {
 }
 
 export function StreakFigure(): ReactNode {
-  const { t } = useTranslation();
   const streakDays = useAppData((data) => data.summary.streakDays);
   return (
     <>
@@ -56,7 +53,6 @@ export function StreakFigure(): ReactNode {
 
 /** The compact form of `StreakFigure`. Outside a quit or reduce period, a streak of 0 is not shown. */
 export function StreakBadges(): ReactNode {
-  const { t } = useTranslation();
   const streakDays = useAppData((data) => data.summary.streakDays);
   const showsZero = useAppData((data) => isSavingPeriod(data.summary.today.period));
   if (streakDays === 0 && !showsZero) return null;

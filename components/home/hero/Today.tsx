@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { getStatusBadge, getStatusKey } from "@/components/day/dayLabels";
 import { Badge, Text } from "@/components/ui";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 
 export function TodayBadge(): ReactNode {
   const { icon, label, tone } = getStatusBadge(useAppData((data) => getStatusKey(data.summary.today)));
@@ -10,7 +10,6 @@ export function TodayBadge(): ReactNode {
 }
 
 export function TodayCount(): ReactNode {
-  const { t } = useTranslation();
   const count = useAppData((data) => data.summary.today.count);
   const target = useAppData((data) => data.summary.today.target);
   return (

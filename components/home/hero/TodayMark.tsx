@@ -1,16 +1,15 @@
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { describeMark } from "@/components/day/describeMark";
 import { Button, ErrorMessage, Icon, LiveText, Row } from "@/components/ui";
 import { canMarkDay } from "@/domain/dayMarks";
 import { playHaptic } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { useAppData } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { setDayMark } from "@/store/dayActions";
 
 /** Marks or unmarks the date of the tap. Renders nothing once today has an entry. */
 export const TodayMark = memo(function TodayMark({ isPrimary }: { isPrimary?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const canMark = useAppData((data) => canMarkDay(data.summary.today));
   const confirmation = useAppData((data) => (data.summary.today.isMarked ? describeMark(data) : null));
   const mark = useAction(setDayMark);

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { PromptCard, type PromptProps } from "@/components/ui";
 import type { Achievement } from "@/domain/achievements";
 import { useAppData } from "@/hooks/useAppState";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import { formatMoney, formatNumber } from "@/i18n/format";
 import type { AppData } from "@/store/appContext";
 
 function describeTotals({ summary: { mode, saved, cigarettesNotSmoked, currency } }: AppData): string {
-  if (mode === "contemplate" || saved === 0) return i18n.t("home.achievement.noTotals");
-  return i18n.t("home.achievement.totals", {
+  if (mode === "contemplate" || saved === 0) return t("home.achievement.noTotals");
+  return t("home.achievement.totals", {
     count: cigarettesNotSmoked,
     cigarettes: formatNumber(cigarettesNotSmoked),
     amount: formatMoney(saved, currency),
@@ -18,16 +18,16 @@ function describeTotals({ summary: { mode, saved, cigarettesNotSmoked, currency 
 function describeAchievement(achievement: Achievement, totals: string): PromptProps {
   switch (achievement.type) {
     case "quitStart":
-      return { icon: "flag", ...i18n.t("home.achievement.quitStart", { returnObjects: true }) };
+      return { icon: "flag", ...t("home.achievement.quitStart", { returnObjects: true }) };
     case "streak":
       return {
         icon: "partyPopper",
-        title: i18n.t(`home.achievement.streak.days${achievement.dayCount}`),
+        title: t(`home.achievement.streak.days${achievement.dayCount}`),
         body: totals,
       };
     case "milestone": {
       const { offsetLabel, title, body } = achievement.milestone;
-      return { icon: "heartPulse", title: i18n.t("home.achievement.milestone", { offset: offsetLabel, title }), body };
+      return { icon: "heartPulse", title: t("home.achievement.milestone", { offset: offsetLabel, title }), body };
     }
   }
 }

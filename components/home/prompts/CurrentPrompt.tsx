@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { UnconfirmedPrompt } from "@/components/day/UnconfirmedPrompt";
 import { SetupCard } from "@/components/home/SetupCard";
 import { ShieldDenialCard } from "@/components/shield/ShieldDenialCard";
@@ -7,6 +6,7 @@ import { ShieldOfferCard } from "@/components/shield/ShieldOfferCard";
 import { ErrorMessage, PromptCard } from "@/components/ui";
 import type { HomePrompt } from "@/domain/homePrompt";
 import { useAction } from "@/hooks/useAction";
+import { t } from "@/i18n";
 import { dismissPrompts } from "@/store/preferenceActions";
 import { AchievementCard } from "./AchievementCard";
 import { PreparationCard } from "./PreparationCard";
@@ -15,7 +15,6 @@ import { TargetOfferCard } from "./TargetOfferCard";
 import { useCurrentPrompt } from "./useCurrentPrompt";
 
 function DailyNote({ dayIndex }: { dayIndex: number }): ReactNode {
-  const { t } = useTranslation();
   return <PromptCard icon="sunrise" testID="daily-note" {...t("home.dailyNotes", { returnObjects: true })[dayIndex]} />;
 }
 

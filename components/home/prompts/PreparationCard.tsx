@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { Fragment, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, ListRow, PromptCard, type IconName } from "@/components/ui";
 import { addDays } from "@/domain/calendar";
 import { isDismissed } from "@/domain/dismissals";
@@ -8,6 +7,7 @@ import { findTopTrigger } from "@/domain/smokingPattern";
 import { useAction } from "@/hooks/useAction";
 import { useAppData, useToday } from "@/hooks/useAppState";
 import { useTimedLogs } from "@/hooks/useTimedLogs";
+import { t } from "@/i18n";
 import { dismissPrompts } from "@/store/preferenceActions";
 import { ReasonPicker } from "../ReasonPicker";
 
@@ -24,7 +24,6 @@ interface PreparationStep {
 }
 
 export function PreparationCard(): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const reason = useAppData((data) => data.profile.quitReason);
   const copingPlans = useAppData((data) => data.copingPlans);

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, PromptCard, Row } from "@/components/ui";
+import { t } from "@/i18n";
 
 interface DismissibleProps {
   onDismiss(): void;
 }
 
 export function SlipRunCard({ onDismiss }: DismissibleProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <PromptCard icon="compass" title={t("home.slipRun.title")} body={t("home.slipRun.body")} testID="slip-run">
       <Row wrap>
@@ -31,7 +30,6 @@ export function SlipRunCard({ onDismiss }: DismissibleProps): ReactNode {
 }
 
 export function ShieldExpiredCard({ onDismiss }: DismissibleProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <PromptCard
       icon="sprout"

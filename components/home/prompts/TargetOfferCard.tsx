@@ -1,16 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, ErrorMessage, PromptCard, Row } from "@/components/ui";
 import { TARGET_OFFER_KEY, type TargetOffer } from "@/domain/targetOffer";
 import { useAction } from "@/hooks/useAction";
 import { useAppContext } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { showToast } from "@/store/overlayActions";
 import { dismissPrompts } from "@/store/preferenceActions";
 import { changeProfile } from "@/store/profileActions";
 
 export function TargetOfferCard({ offer }: { offer: TargetOffer }): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const save = useAction(changeProfile);
   const dismiss = useAction(dismissPrompts);

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { toLocalDate, toTimeOfDay } from "@/domain/calendar";
 import type { DateTimeInput } from "@/domain/inputs";
 import { useClock } from "@/hooks/useAppState";
+import { t } from "@/i18n";
 import { Row } from "../Flex";
 import { TemporalInput } from "./TemporalInput";
 
@@ -14,7 +14,6 @@ interface DateTimeInputsProps {
 }
 
 export function DateTimeInputs({ label, value, onChange }: DateTimeInputsProps): ReactNode {
-  const { t } = useTranslation();
   const date = useClock((nowMs) => value?.date ?? toLocalDate(nowMs));
   const time = useClock((nowMs) => value?.time ?? toTimeOfDay(nowMs));
   return (

@@ -2,10 +2,10 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { goBack } from "@/hooks/navigation";
 import type { ActionState } from "@/hooks/useAction";
 import { useIsScreenFocused, useRetainScreen } from "@/hooks/useOverlay";
+import { t } from "@/i18n";
 import { Button } from "../Button";
 import { DiscardDialog } from "../Dialog";
 import { ErrorMessage } from "../ErrorMessage";
@@ -31,7 +31,6 @@ export function FormScreen<Values extends FieldValues>({
   onSave,
   children,
 }: FormScreenProps<Values>): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isValid } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,9 +1,9 @@
 import { use, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { TypeScale } from "@/constants/typeScale";
 import { parseDecimal } from "@/domain/numberParser";
 import { tryParse } from "@/hooks/describeError";
 import { useTheme } from "@/hooks/useTheme";
+import { t } from "@/i18n";
 import { IconButton } from "../Button";
 import { Row } from "../Flex";
 import { TextInputContext } from "../sheet/sheetContext";
@@ -24,7 +24,6 @@ interface StepperProps {
 
 /** A text input for a count, between a minus and a plus button. */
 export function Stepper({ label, value, onChange, max, isInvalid, outlined, testID }: StepperProps): ReactNode {
-  const { t } = useTranslation();
   const { Input } = use(TextInputContext);
   const { scheme } = useTheme();
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { DurationMs } from "@/constants/layout";
 import { useAppContext } from "@/hooks/useAppState";
 import { useOverlay, useRetainScreen } from "@/hooks/useOverlay";
+import { t } from "@/i18n";
 import { hideActionToast } from "@/store/overlayActions";
 import { Button } from "../Button";
 import { DiscardDialog } from "../Dialog";
@@ -46,7 +46,6 @@ export function Sheet({
   isDone = false,
   onClosed,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const context = useAppContext();
   const [phase, setPhase] = useState<"open" | "confirmingDiscard" | "closing" | "closed">("open");
   const isClosing = isDone || phase === "closing" || phase === "closed";
