@@ -13,6 +13,8 @@ const i18n = createInstance();
 
 void i18n.init({
   lng: "en",
+  fallbackLng: false,
+  nsSeparator: false,
   resources: { en: { translation: { ...en } } },
   initAsync: false,
   // Every string is rendered as a text node, never as markup, so escaping only isolates right-to-left values.

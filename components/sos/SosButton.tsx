@@ -1,4 +1,5 @@
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui";
 import { isEpisodeExpired } from "@/domain/cravingEpisode";
@@ -9,6 +10,8 @@ import { formatCountdown } from "@/i18n/format";
 
 /** Opens SOS, and shows the Delay timer until its episode expires. */
 export function SosButton({ testID = "sos-open" }: { testID?: string }): ReactNode {
+  // `router.navigate` would first render the navigation container and parse the path.
+  const navigation = useNavigation();
   const timedEpisode = useAppState(({ craving }) => (craving.episode?.timerEndsAt ? craving.episode : null));
   const hasTimer = useClock((nowMs) => timedEpisode !== null && !isEpisodeExpired(timedEpisode, nowMs));
   const remainingSeconds = useRemainingSeconds();
@@ -21,7 +24,7 @@ export function SosButton({ testID = "sos-open" }: { testID?: string }): ReactNo
       icon={hasTimer ? "timer" : "lifeBuoy"}
       label={hasTimer ? timerLabel : t("sos.title")}
       testID={testID}
-      onPress={() => router.navigate("/sos")}
+      onPress={() => navigation.dispatch(CommonActions.navigate("sos"))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import BottomSheet from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SheetFooter } from "./SheetParts";
@@ -10,7 +10,7 @@ export function HiddenSheet(): ReactNode {
   return (
     <GestureHandlerRootView style={HIDDEN}>
       <BottomSheet index={-1} footerComponent={SheetFooter}>
-        {null}
+        <BottomSheetScrollView>{null}</BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>
   );
