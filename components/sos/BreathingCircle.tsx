@@ -11,6 +11,9 @@ export const CIRCLE_DIAMETER = 196;
 /** At its smallest, the disc still encloses the text on it. */
 const SCALES: Record<BreathPhase, number> = { inhale: 1, exhale: 0.78 };
 
+/** Keeps the animation's first step out of the frame that first paints the screen. The disc would not have moved yet. */
+const START_DELAY_MS = 150;
+
 const useStyles = createStylesHook((colors) => ({
   frame: {
     width: CIRCLE_DIAMETER,
@@ -41,7 +44,8 @@ export function BreathingCircle({ phase, isRunning, children }: BreathingCircleP
     if (isMotionReduced || !isRunning) return;
     const animation = Animated.timing(scale, {
       toValue: SCALES[phase],
-      duration: BREATH_SECONDS[phase] * 1000,
+      delay: START_DELAY_MS,
+      duration: BREATH_SECONDS[phase] * 1000 - START_DELAY_MS,
       easing: Easing.inOut(Easing.sin),
       useNativeDriver: Platform.OS !== "web",
     });

@@ -32,7 +32,7 @@ export function Touchable({ role = "button", onPress, repeatable, style, ...prop
       role={role}
       onPress={handlePress}
       style={[styles.target, style, props.disabled && styles.disabled]}
-      {...(Platform.OS === "web" && role !== "button" && { onKeyDown: handleKeyDown })}
+      {...(Platform.OS === "web" && role !== "button" && { onKeyDownCapture: handleKeyDown })}
       {...props}
     />
   );

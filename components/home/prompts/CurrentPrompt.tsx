@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { UnconfirmedPrompt } from "@/components/day/UnconfirmedPrompt";
 import { SetupCard } from "@/components/home/SetupCard";
 import { ShieldDenialCard } from "@/components/shield/ShieldDenialCard";
@@ -48,13 +48,15 @@ function PromptContent({ prompt, onDismiss }: { prompt: HomePrompt; onDismiss():
   }
 }
 
-export function CurrentPrompt(): ReactNode {
-  const { prompt, unpinPrompt } = useCurrentPrompt();
-  const dismiss = useAction(dismissPrompts);
-  if (!prompt) return null;
+interface DismissiblePromptProps {
+  prompt: HomePrompt;
+  onDismissed(): void;
+}
 
+const DismissiblePrompt = memo(function DismissiblePrompt({ prompt, onDismissed }: DismissiblePromptProps): ReactNode {
+  const dismiss = useAction(dismissPrompts);
   const dismissPrompt = async (): Promise<void> => {
-    if ("key" in prompt && (await dismiss.run([prompt.key]))) unpinPrompt();
+    if ("key" in prompt && (await dismiss.run([prompt.key]))) onDismissed();
   };
   return (
     <>
@@ -62,4 +64,9 @@ export function CurrentPrompt(): ReactNode {
       <ErrorMessage message={dismiss.error} />
     </>
   );
+});
+
+export function CurrentPrompt(): ReactNode {
+  const { prompt, unpinPrompt } = useCurrentPrompt();
+  return prompt && <DismissiblePrompt prompt={prompt} onDismissed={unpinPrompt} />;
 }

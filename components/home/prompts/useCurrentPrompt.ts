@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { selectHomePrompt, type HomePrompt } from "@/domain/homePrompt";
 import { useAction } from "@/hooks/useAction";
 import { useIsForeground } from "@/hooks/useIsForeground";
@@ -28,5 +28,5 @@ export function useCurrentPrompt(): { prompt: HomePrompt | null; unpinPrompt(): 
   useEffect(() => {
     if (pinnedKey !== null) void storeDismissals([pinnedKey]);
   }, [storeDismissals, pinnedKey]);
-  return { prompt, unpinPrompt: () => setPinnedKey(null) };
+  return { prompt, unpinPrompt: useCallback(() => setPinnedKey(null), []) };
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type ViewStyle } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, TouchableOpacity, type ViewStyle } from "react-native";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { PRESSED_OPACITY, PRESSED_SCALE, type SpringPressableProps } from "./pressFeedback";
 
@@ -7,19 +7,24 @@ import { PRESSED_OPACITY, PRESSED_SCALE, type SpringPressableProps } from "./pre
 const styles = StyleSheet.create({
   released: {
     transitionProperty: "transform",
-    transitionDuration: "160ms",
     transitionTimingFunction: "cubic-bezier(0.3, 1.8, 0.6, 1)",
   } as ViewStyle,
-  dimmed: { opacity: PRESSED_OPACITY },
   shrunk: { transform: [{ scale: PRESSED_SCALE }] },
 });
 
-/** Dims and shrinks while pressed, and springs back. Under reduced motion it only dims. */
+/**
+ * Dims and shrinks while pressed, and springs back. Under reduced motion it only dims. Unlike `Pressable`,
+ * `TouchableOpacity` has no hover and focus state, which would cost listeners and renders.
+ */
 export function SpringPressable({ style, ...props }: SpringPressableProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <Pressable
-      style={({ pressed }) => [styles.released, style, pressed && [styles.dimmed, !isMotionReduced && styles.shrunk]]}
+    <TouchableOpacity
+      activeOpacity={PRESSED_OPACITY}
+      style={[styles.released, style, isPressed && !isMotionReduced && styles.shrunk]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
       {...props}
     />
   );
