@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { TRIGGER_ICONS } from "@/components/log/TriggerChips";
-import { Card, Column, Icon, LinearProgress, Row, Text } from "@/components/ui";
+import { Column, Icon, LinearProgress, Row, Text } from "@/components/ui";
 import { rankTriggers, type TriggerCount } from "@/domain/stats";
 import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
+import { StatsCard } from "./StatsCard";
 
 interface TriggerRankingProps {
   title: string;
@@ -14,13 +15,7 @@ interface TriggerRankingProps {
 
 export function TriggerRanking({ title, caption, counts, rowTestID }: TriggerRankingProps): ReactNode {
   return (
-    <Card>
-      <Column gap="none">
-        <Text variant="subheading" headingLevel={2}>
-          {title}
-        </Text>
-        <Text variant="caption">{caption}</Text>
-      </Column>
+    <StatsCard title={title} caption={caption}>
       {rankTriggers(counts).map(({ trigger, count, percent }) => (
         <Column key={trigger} gap="xs" testID={rowTestID}>
           <Row spread wrap>
@@ -33,6 +28,6 @@ export function TriggerRanking({ title, caption, counts, rowTestID }: TriggerRan
           <LinearProgress label={t(`triggers.${trigger}`)} percent={percent} />
         </Column>
       ))}
-    </Card>
+    </StatsCard>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Card, Column, Row, Text } from "@/components/ui";
+import { Column, Row, Text } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { formatDatePart } from "@/i18n/format";
 import type { LocalDate, MinorUnits } from "@/types/model";
+import { StatsCard } from "./StatsCard";
 
 const BAR_HEIGHT = Spacing.sm;
 
@@ -30,13 +31,7 @@ export function WeeklyChart({ title, rows, testID }: { title: string; rows: Week
   const label = rows.map((row) => `${describeWeek(row)}: ${row.valueLabel}`).join(". ");
 
   return (
-    <Card>
-      <Column gap="none">
-        <Text variant="subheading" headingLevel={2}>
-          {title}
-        </Text>
-        <Text variant="caption">{t("stats.weekHint")}</Text>
-      </Column>
+    <StatsCard title={title} caption={t("stats.weekHint")}>
       <Column accessible role="img" aria-label={label} gap="sm" testID={testID}>
         {rows.map((row) => (
           <Column key={row.startDate} gap="xs">
@@ -61,6 +56,6 @@ export function WeeklyChart({ title, rows, testID }: { title: string; rows: Week
           </Column>
         ))}
       </Column>
-    </Card>
+    </StatsCard>
   );
 }
