@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, View, type GestureResponderHandlers } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +7,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { IconButton } from "./Button";
 import { Column, Row } from "./Flex";
+import { Gradient } from "./Gradient";
 import { useStyles } from "./Screen.styles";
 import { ScrollArea, VirtualList, type ScrollAreaProps, type VirtualListProps } from "./ScrollArea";
 import { SheetUnderlay } from "./sheet/SheetUnderlay";
@@ -52,7 +52,7 @@ export function ScreenFrame({
       role={placement === "modal" ? undefined : "main"}
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: placement === "tab" ? 0 : insets.bottom }]}
     >
-      <LinearGradient colors={[colors.headerGradient, colors.background]} style={styles.gradient} />
+      <Gradient direction="bottom" colors={[colors.headerGradient, colors.background]} style={styles.gradient} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Row spread wrap style={styles.header} {...headerGestures}>
           <Row gap="md" style={styles.title}>
