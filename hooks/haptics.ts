@@ -12,7 +12,9 @@ export type HapticCue = keyof typeof IMPACT_STYLE_NAMES | "success";
 export function playHaptic(cue: HapticCue): void {
   if (Platform.OS === "web") return;
   const feedback =
-    cue === "success" ? notificationAsync(NotificationFeedbackType.Success) : impactAsync(ImpactFeedbackStyle[IMPACT_STYLE_NAMES[cue]]);
+    cue === "success"
+      ? notificationAsync(NotificationFeedbackType.Success)
+      : impactAsync(ImpactFeedbackStyle[IMPACT_STYLE_NAMES[cue]]);
   // A device without a vibrator rejects.
   feedback.catch(() => undefined);
 }

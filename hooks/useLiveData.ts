@@ -1,9 +1,13 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
+import { SECOND_MS } from "@/domain/calendar";
 import { requireData, type AppData } from "@/store/appContext";
 import { memoizeSelector, useSelectorStores } from "./useAppState";
 
-/** Selects from the data and the clock together. Renders again only when the selection changes shallowly. */
+/**
+ * Selects from the data and the clock together, after each write and once a second. Renders again only when the
+ * selection changes shallowly.
+ */
 export function useLiveData<Selected>(selector: (data: AppData, nowMs: number) => Selected): Selected {
   const { store, clockStore } = useSelectorStores();
   const subscribeToStores = useCallback(
@@ -13,7 +17,8 @@ export function useLiveData<Selected>(selector: (data: AppData, nowMs: number) =
     },
     [store, clockStore]
   );
-  const memoizedSelector = memoizeSelector(selector);
-  const selectValue = useShallow((data: AppData) => memoizedSelector(data, clockStore.getState().nowMs));
+  const getNowMs = (): number => clockStore.getState().nowMs;
+  const memoizedSelector = memoizeSelector((data: AppData, _nowSeconds: number) => selector(data, getNowMs()));
+  const selectValue = useShallow((data: AppData) => memoizedSelector(data, Math.floor(getNowMs() / SECOND_MS)));
   return useSyncExternalStore(subscribeToStores, () => selectValue(requireData(store.getState())));
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import { getMinutesSinceQuit, listMilestones } from "@/domain/milestones";
-import { useAppData, useClock } from "@/hooks/useAppState";
+import { useLiveData } from "@/hooks/useLiveData";
 import { createStylesHook } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
@@ -27,12 +27,10 @@ const useStyles = createStylesHook((colors) => ({
 /** The number of Ready milestones, positioned over the icon of the tab button that contains it. */
 export function ReadyCountBadge(): ReactNode {
   const styles = useStyles();
-  const periods = useAppData((data) => data.history.periods);
-  const checks = useAppData((data) => data.milestoneChecks);
-  const count = useClock(
-    (nowMs) =>
-      listMilestones(getMinutesSinceQuit(periods, nowMs), checks).filter(({ status }) => status === "ready").length
-  );
+  const count = useLiveData(({ history, milestoneChecks }, nowMs) => {
+    const milestones = listMilestones(getMinutesSinceQuit(history.periods, nowMs), milestoneChecks);
+    return milestones.filter(({ status }) => status === "ready").length;
+  });
   if (count === 0) return null;
   return (
     <View role="img" aria-label={t("home.readyMilestones", { count })} style={styles.badge}>
