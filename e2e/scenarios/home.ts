@@ -10,6 +10,7 @@ import {
 
 const TOAST_TIMEOUT_MS = 10_000;
 const savingsGoals = buildGoals({ Bike: 1500 });
+const dayMarks = [2, 3].map((dayNumber) => ({ date: getDayDate(dayNumber) }));
 
 function buildPlannedQuit(mode) {
   return { trackingPeriods: [buildPeriod(mode, getDayDate(1), getDayDate(12)), buildPeriod("quit", getDayDate(12))] };
@@ -29,6 +30,7 @@ const QUIT_STATES = {
     3,
     "21:32",
   ],
+  "day-30": [buildQuitHistory({ savingsGoals }), 31],
   "day-100": [
     buildQuitHistory({
       savingsGoals,
@@ -43,13 +45,30 @@ const QUIT_STATES = {
   absence: [buildBackup(), 20],
 };
 
-const LOGGING_STATES = {
+const REDUCE_STATES = {
   "reduce-day-1": [buildReduceHistory(12, []), 1],
+  "reduce-day-3": [buildReduceHistory(12, [11, 12, 6]), 3, "22:00"],
   "reduce-unconfirmed": [buildReduceHistory(12, [11, 12, 9, 10, 0, 10, 8], { savingsGoals }), 7, "22:50"],
   "reduce-lower-target": [buildReduceHistory(12, Array(30).fill(10), { savingsGoals }), 30, "22:00"],
+  "reduce-day-100": [buildReduceHistory(5, Array(100).fill(4), { savingsGoals }), 101, "07:30"],
+  "reduce-slip": [buildReduceHistory(12, [11, 12, 9, 13]), 4, "22:00"],
   "reduce-over-target": [buildReduceHistory(12, [11, 12, 9, 15, 18, 14]), 6, "22:15"],
   "reduce-planned-quit": [buildReduceHistory(12, [11, 12, 9, 4], buildPlannedQuit("reduce")), 4, "22:00"],
+};
+
+const ENDED_ATTEMPT = {
+  trackingPeriods: [buildPeriod("quit", getDayDate(1), getDayDate(20)), buildPeriod("contemplate", getDayDate(20))],
+  cigaretteLogs: buildDailyLogs([9, 14], 20),
+};
+
+const CONTEMPLATE_STATES = {
   "contemplate-day-1": [buildContemplateHistory([]), 1],
+  "contemplate-day-3": [buildContemplateHistory([12, 16, 9]), 3, "22:00"],
+  "contemplate-day-30": [buildContemplateHistory(Array(30).fill(14)), 30, "22:00"],
+  "contemplate-day-100": [buildContemplateHistory(Array(100).fill(14), { savingsGoals }), 100, "22:00"],
+  "contemplate-streak": [buildContemplateHistory([12], { dayMarks }), 3, "22:00"],
+  "contemplate-after-streak": [buildContemplateHistory([12, 0, 0, 1], { dayMarks }), 4],
+  "contemplate-after-relapse": [buildContemplateHistory([], ENDED_ATTEMPT), 21, "22:00"],
   "contemplate-pattern": [buildContemplateHistory([12, 16, 19, 14, 15, 13, 15, 6]), 8, "22:00"],
 };
 
@@ -68,11 +87,19 @@ function visitQuitStates(app, inspectScreen) {
   return visitHomeStates(app, inspectScreen, QUIT_STATES);
 }
 
-async function visitLoggingStates(app, inspectScreen) {
-  await visitHomeStates(app, inspectScreen, LOGGING_STATES);
+function visitReduceStates(app, inspectScreen) {
+  return visitHomeStates(app, inspectScreen, REDUCE_STATES);
+}
+
+async function visitContemplateStates(app, inspectScreen) {
+  await visitHomeStates(app, inspectScreen, CONTEMPLATE_STATES);
   await app.getById("log-quick").click();
   await app.expectText("What set it off?");
   await inspectScreen("home-quick-triggers");
 }
 
-export const HOME_SCENARIOS = { homeQuit: visitQuitStates, homeLogging: visitLoggingStates };
+export const HOME_SCENARIOS = {
+  homeQuit: visitQuitStates,
+  homeReduce: visitReduceStates,
+  homeContemplate: visitContemplateStates,
+};
