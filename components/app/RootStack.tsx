@@ -22,7 +22,7 @@ export function RootStack(): ReactNode {
             key={name}
             name={name}
             dangerouslySingular={(_name, params) =>
-              getSheetId(params, (navigation.getCurrentRoute() as Route<string> | undefined)?.params)
+              getSheetId(name, params, (navigation.getCurrentRoute() as Route<string> | undefined)?.params)
             }
           />
         ))}

@@ -46,8 +46,10 @@ let lastSheetId = 0;
 
 /**
  * Without an ID, the router reuses the top route if its name matches, and replaces its parameters. A new ID matches no
- * route, so a link with other `params` opens a second sheet and leaves the user's input in the first.
+ * route, so a link with other `params` opens a second sheet and leaves the user's input in the first. The smoke-free
+ * sheet has no input, so it is always reused.
  */
-export function getSheetId(params: object, topRouteParams: object = {}): string | undefined {
-  return JSON.stringify(params) === JSON.stringify(topRouteParams) ? undefined : String(++lastSheetId);
+export function getSheetId(name: string, params: object, topRouteParams: object = {}): string | undefined {
+  const isReusable = name === "smokefree" || JSON.stringify(params) === JSON.stringify(topRouteParams);
+  return isReusable ? undefined : String(++lastSheetId);
 }
