@@ -3,16 +3,20 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button, Card, Column, IconButton, Row, Text } from "@/components/ui";
 import { toLocalDate } from "@/domain/calendar";
-import { useClock } from "@/hooks/useAppState";
+import { useAppContext, useClock } from "@/hooks/useAppState";
+import { handleLink } from "@/hooks/useExternalNavigation";
+import type { AppContext } from "@/store/appContext";
 import { buildWidgetContent } from "@/widgets/widgetContent";
 import type { FakeWidgetPublisher } from "./fakeWidgetPublisher";
 
-/** A browser cannot receive the app's URL scheme, so the link's path and query go to the router. */
-function openLink(url: string): void {
+/** A browser cannot receive the app's URL scheme, so the link goes straight to the app's listener and the router. */
+function openLink(context: AppContext, url: string): void {
+  handleLink(context, url);
   router.navigate(url.replace("quitapp://", "/") as Href);
 }
 
 export function WidgetPreview({ publisher }: { publisher: FakeWidgetPublisher }): ReactNode {
+  const context = useAppContext();
   const { snapshot } = useStore(publisher.published);
   const today = useClock(toLocalDate);
   if (!snapshot) return null;
@@ -34,16 +38,16 @@ export function WidgetPreview({ publisher }: { publisher: FakeWidgetPublisher })
                 icon="plus"
                 variant="primary"
                 label={content.logLabel}
-                onPress={() => openLink(content.logUrl)}
+                onPress={() => openLink(context, content.logUrl)}
               />
               {size === "medium" && (
                 <Column gap="xs">
                   <Button
                     variant={content.isSmokeFree ? "primary" : "tonal"}
                     label={content.smokeFreeLabel}
-                    onPress={() => openLink(content.smokeFreeUrl)}
+                    onPress={() => openLink(context, content.smokeFreeUrl)}
                   />
-                  <Button variant="sos" label={content.sosLabel} onPress={() => openLink(content.sosUrl)} />
+                  <Button variant="sos" label={content.sosLabel} onPress={() => openLink(context, content.sosUrl)} />
                 </Column>
               )}
             </Row>

@@ -10,7 +10,7 @@ import { openTabUnlessRetained } from "./navigation";
 import { useAppContext } from "./useAppState";
 
 /** The router opens every link but one to a tab, for which it would close retained screens without asking. */
-function handleLink(context: AppContext, url: string): void {
+export function handleLink(context: AppContext, url: string): void {
   Keyboard.dismiss();
   closeDialogs(context);
   const tab = findLinkedTab(url);
