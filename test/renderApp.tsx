@@ -33,7 +33,7 @@ export async function renderApp(app, initialUrl = "/") {
   return app;
 }
 
-/** Takes one second. Each step of `Preloader` starts its timer only after the previous one has rendered. */
+/** Takes one second. Each step of `Preloader` starts a frame after the previous one has rendered. */
 export async function finishPreloading() {
   for (let stepIndex = 0; stepIndex < 5; stepIndex++) await advanceTime(200);
 }

@@ -12,10 +12,6 @@ function FollowUpHost(): ReactNode {
   return useAppState((state) => state.isFollowUpOpen && state.data !== null) && <FollowUpSheet />;
 }
 
-function PreloaderHost(): ReactNode {
-  return useAppState((state) => state.data !== null) && <Preloader />;
-}
-
 /** Renders no navigator until the data has loaded, because a guarded route would lose a cold-start link. */
 export function RootLayout(): ReactNode {
   const status = useAppState((state) => state.status);
@@ -27,11 +23,10 @@ export function RootLayout(): ReactNode {
       {status === "loading" ? (
         <Spinner />
       ) : status === "ready" ? (
-        <>
+        <Preloader>
           <RootStack />
           <FollowUpHost />
-          <PreloaderHost />
-        </>
+        </Preloader>
       ) : (
         <StartupFailureScreen failure={status} />
       )}

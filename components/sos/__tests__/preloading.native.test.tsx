@@ -33,6 +33,17 @@ test("preloading renders SOS without showing, announcing or recording anything",
   expect((await act(() => app.exportJson())).cravingEvents).toEqual([]);
 });
 
+test("a touch suspends preloading, which then resumes", async () => {
+  await renderApp(await launchWithBackup());
+  const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve");
+  fireEvent(screen.getByTestId("sos-open"), "startShouldSetResponderCapture");
+  for (let frameIndex = 0; frameIndex < 10; frameIndex++) await advanceTime(50);
+  expect(renderCurve).not.toHaveBeenCalled();
+  await finishPreloading();
+  expect(renderCurve).toHaveBeenCalled();
+  renderCurve.mockRestore();
+});
+
 test("SOS and the history have their figures in the first render, and the history counts the open craving", async () => {
   await renderPreloadedApp();
   fireEvent.press(screen.getByTestId("sos-open"));

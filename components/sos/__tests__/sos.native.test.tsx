@@ -2,7 +2,7 @@ import * as Haptics from "expo-haptics";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import * as TextModule from "@/components/ui/Text.styles";
-import { advanceTime, pressElement, renderApp } from "@/test/renderApp";
+import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
 
 jest.mock("expo-haptics", () => ({
@@ -13,6 +13,7 @@ jest.mock("expo-haptics", () => ({
 
 async function renderSos(prepareServices = (_services) => undefined) {
   const app = await renderApp(await launchWithBackup());
+  await finishPreloading();
   prepareServices(app.services);
   act(() => router.navigate("/sos"));
   await advanceTime();

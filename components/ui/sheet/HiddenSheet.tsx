@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SheetFooter } from "./SheetParts";
+import { SheetBackground, SheetFooter } from "./SheetParts";
 
 const HIDDEN = { display: "none" } as const;
 
@@ -9,7 +9,7 @@ const HIDDEN = { display: "none" } as const;
 export function HiddenSheet(): ReactNode {
   return (
     <GestureHandlerRootView style={HIDDEN}>
-      <BottomSheet index={-1} footerComponent={SheetFooter}>
+      <BottomSheet index={-1} backgroundComponent={SheetBackground} footerComponent={SheetFooter}>
         <BottomSheetScrollView>{null}</BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>
