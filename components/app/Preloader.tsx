@@ -1,14 +1,36 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { Component, useEffect, useState, type ReactNode } from "react";
 import { BelowFold, Column } from "@/components/ui";
-import { useAppState } from "@/hooks/useAppState";
+import { useAppContext, useAppState } from "@/hooks/useAppState";
 import { PRELOAD_STEPS } from "./preloadSteps";
 
 /** Longer than the response to a tap takes. */
 const TOUCH_PAUSE_MS = 800;
 
-function MountObserver({ onMount }: { onMount(): void }): ReactNode {
-  useEffect(onMount, [onMount]);
-  return null;
+interface StepBoundaryProps {
+  children: ReactNode;
+  onMount(): void;
+  onError(error: unknown): void;
+}
+
+/** Keeps an error in a screen that the user has not opened from crashing the app. */
+class StepBoundary extends Component<StepBoundaryProps, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  componentDidMount(): void {
+    this.props.onMount();
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
+  render(): ReactNode {
+    return !this.state.hasError && this.props.children;
+  }
 }
 
 /**
@@ -17,6 +39,7 @@ function MountObserver({ onMount }: { onMount(): void }): ReactNode {
  * running step, which would compete with the response, and it starts again after a pause.
  */
 export function Preloader({ children }: { children: ReactNode }): ReactNode {
+  const { logger } = useAppContext().services;
   const hasProfile = useAppState((state) => state.data !== null);
   const [stepIndex, setStepIndex] = useState(0);
   const [pausedAtMs, setPausedAtMs] = useState<number | null>(null);
@@ -38,8 +61,12 @@ export function Preloader({ children }: { children: ReactNode }): ReactNode {
       {children}
       {hasPendingStep && pausedAtMs === null && (
         <BelowFold key={stepIndex}>
-          <Step />
-          <MountObserver onMount={() => setStepIndex(stepIndex + 1)} />
+          <StepBoundary
+            onMount={() => setStepIndex(stepIndex + 1)}
+            onError={(error) => logger.logError("preload", error)}
+          >
+            <Step />
+          </StepBoundary>
         </BelowFold>
       )}
     </Column>

@@ -44,6 +44,21 @@ test("a touch suspends preloading, which then resumes", async () => {
   renderCurve.mockRestore();
 });
 
+test("an error while preloading is logged, and Home stays", async () => {
+  const app = await renderApp(await launchWithBackup());
+  const error = new TypeError("injected render error");
+  const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve").mockImplementation(() => {
+    throw error;
+  });
+  console.error.mockImplementation(() => undefined);
+  await finishPreloading();
+  renderCurve.mockRestore();
+  // React also reports a caught error to the console.
+  console.error.mockClear();
+  expect(app.services.logger.entries).toEqual([{ operation: "preload", error }]);
+  expect(screen.getByTestId("streak-days")).toHaveTextContent("3");
+});
+
 test("SOS and the history have their figures in the first render, and the history counts the open craving", async () => {
   await renderPreloadedApp();
   fireEvent.press(screen.getByTestId("sos-open"));
