@@ -166,7 +166,9 @@ test("Daily savings explains each amount and names its goal", async ({ app }) =>
     cigaretteLogs: [...buildLogs("2027-01-02", 2), ...buildLogs("2027-01-04", 1, { pricePerCig: 0.5 })],
     savingsGoals: buildGoals({ Cake: 10, Bike: 400 }),
   });
-  await openGoals(app, backup);
+  await app.launchWithBackup(backup);
+  await app.getById("celebration-close").click();
+  await app.openTab("goals");
   await app.getById("ledger-open").click();
   await app.expectFigures({
     "ledger-month": /January 2027\s*\+€25.65/,
