@@ -58,11 +58,12 @@ export function DayDetails({ day }: { day: DayRecord }): ReactNode {
         </Text>
       </Column>
       {isUnconfirmed && <DayQuestion date={date} />}
-      <DayTimeline day={day} />
-      {day.status === "slip" && !shieldDenial && <ShieldOfferCard testID="day-shield-offer" />}
-      {shieldDenial && <ShieldDenialCard date={date} denial={shieldDenial} />}
-      {isMarkUseful && <DayMarkButton day={day} />}
-      {isExcluded && <ChangeAnswerButton date={date} />}
+      <DayTimeline day={day}>
+        {day.status === "slip" && !shieldDenial && <ShieldOfferCard testID="day-shield-offer" />}
+        {shieldDenial && <ShieldDenialCard date={date} denial={shieldDenial} />}
+        {isMarkUseful && <DayMarkButton day={day} />}
+        {isExcluded && <ChangeAnswerButton date={date} />}
+      </DayTimeline>
     </Column>
   );
 }

@@ -38,8 +38,8 @@ function TimelineCard({ day, items }: { day: DayRecord; items: TimelineItem[] })
   );
 }
 
-/** The entries, cravings and reflection of `day`, in time order. */
-export function DayTimeline({ day }: { day: DayRecord }): ReactNode {
+/** The entries, cravings and reflection of `day`, in time order. `children` wait for them, so that they do not move. */
+export function DayTimeline({ day, children }: { day: DayRecord; children: ReactNode }): ReactNode {
   const { date } = day;
   const total = useAppData(({ history }) => history.dayTotals.get(date));
   const attempt = useAppData(({ history }) => findReflectionAttempt(history.shieldAttempts, date));
@@ -49,7 +49,12 @@ export function DayTimeline({ day }: { day: DayRecord }): ReactNode {
     <QueryView query={logQuery}>
       {(logs) => (
         <QueryView query={cravingQuery}>
-          {(cravings) => <TimelineCard day={day} items={buildTimeline(logs, cravings, attempt)} />}
+          {(cravings) => (
+            <>
+              <TimelineCard day={day} items={buildTimeline(logs, cravings, attempt)} />
+              {children}
+            </>
+          )}
         </QueryView>
       )}
     </QueryView>
