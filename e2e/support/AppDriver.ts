@@ -27,6 +27,8 @@ export class AppDriver {
 
   /** Taps `locator`, then taps the same point again, whatever lies there by then. */
   async doubleTap(locator, { intervalMs = 250, position = undefined } = {}) {
+    await locator.waitFor();
+    await this.waitUntilSlideEnds();
     await locator.click({ position });
     await this.page.waitForTimeout(intervalMs);
     await this.repeatTap(intervalMs);
@@ -72,9 +74,14 @@ export class AppDriver {
   /** Resolves once the sheet has finished sliding in. */
   async waitUntilSheetOpens() {
     await this.getById("sheet-handle").hover();
+    await this.waitUntilSlideEnds();
+  }
+
+  /** Resolves at once if no sheet is open. */
+  async waitUntilSlideEnds() {
     const getFooterOffset = () =>
-      this.getById("sheet-footer").evaluate((footer) =>
-        Math.abs(window.innerHeight - footer.getBoundingClientRect().bottom)
+      this.getById("sheet-footer").evaluateAll((footers) =>
+        Math.max(0, ...footers.map((footer) => Math.abs(window.innerHeight - footer.getBoundingClientRect().bottom)))
       );
     await expect.poll(getFooterOffset).toBeLessThan(1.5);
   }
