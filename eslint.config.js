@@ -39,9 +39,9 @@ module.exports = defineConfig([
         {
           paths: [
             {
-              name: "lucide-react-native",
+              name: "@lucide/icons",
               allowTypeImports: true,
-              message: "Import lucide-react-native/icons/<name>.",
+              message: "Import @lucide/icons/icons/<name>.",
             },
           ],
         },

@@ -4,7 +4,7 @@ const ESM_PACKAGES = [
   "expo",
   "@expo",
   "standard-navigation",
-  "lucide-react-native",
+  "@lucide",
   "@formatjs",
   "@gorhom",
   "country-to-currency",

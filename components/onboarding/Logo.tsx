@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import Svg, { Path, Rect } from "react-native-svg";
+import { Path, Rect, Svg } from "@/components/ui/svg";
 import { Palettes } from "@/constants/colors";
 import { LogoPaths } from "@/constants/logoPaths";
 

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Line, Rect, Text as SvgText } from "react-native-svg";
 import { Column, Row, Text } from "@/components/ui";
+import { Line, Rect, Svg, SvgText } from "@/components/ui/svg";
 import { Spacing } from "@/constants/layout";
 import { TypeScale } from "@/constants/typeScale";
 import { getGapKind } from "@/domain/stats";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Rect } from "react-native-svg";
 import { Column, Row, Text } from "@/components/ui";
+import { Rect, Svg } from "@/components/ui/svg";
 import { Spacing } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { t } from "@/i18n";

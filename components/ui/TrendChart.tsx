@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { Circle, Polygon, Polyline, Rect } from "react-native-svg";
 import { useTheme } from "@/hooks/useTheme";
+import { Circle, Polygon, Polyline, Rect, Svg } from "./svg";
 
 /** Both coordinates run from 0 to 1, with y upward. */
 export type ChartPoint = [x: number, y: number];

@@ -1,0 +1,1 @@
+export { Circle, Line, Path, Polygon, Polyline, Rect, Svg, Text as SvgText } from "react-native-svg";

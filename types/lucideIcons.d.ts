@@ -1,0 +1,7 @@
+// The package has no declarations for its per-icon entry points.
+declare module "@lucide/icons/icons/*" {
+  import type { LucideIconData } from "@lucide/icons";
+
+  const icon: LucideIconData;
+  export default icon;
+}
