@@ -21,5 +21,9 @@ void i18n.init({
   interpolation: { escape: isolateRightToLeftText },
 });
 
-/** The language never changes while the app runs, so components need no subscription to it. */
-export const { t } = i18n;
+const translate = i18n.t as (key: string, options?: object) => string;
+const constantTextsByKey: Record<string, string> = {};
+
+/** The language never changes while the app runs, so a text without `options` is looked up only once. */
+export const t = ((key: string, options?: object) =>
+  options ? translate(key, options) : (constantTextsByKey[key] ??= translate(key))) as typeof i18n.t;
