@@ -15,6 +15,8 @@ export function useOpenedEpisode(): EpisodeProgress | null | undefined {
   useLayoutEffect(() => {
     openEpisode(context);
     markOpened();
+    // A screen that closes before its first frame has reported no visibility, so nothing else has stored the episode.
+    return () => hideEpisode(context);
   }, [context]);
   const progress = useAppState(useShallow(({ craving: { episode } }) => episode && omitVisibility(episode)));
   return isOpened ? progress : undefined;

@@ -5,6 +5,7 @@ import {
   createEpisode,
   getExpiryMs,
   isEpisodeExpired,
+  resumeEpisode,
   setDetails,
   setStillStrong,
   setToolUsed,
@@ -17,7 +18,7 @@ import type { CravingDetails } from "@/domain/cravingEvent";
 import { selectCravingLog } from "@/db/cravingQueries";
 import type { CigaretteLog, CravingEvent, CravingTool } from "@/types/model";
 import { getDatabase, type AppContext } from "./appContext";
-import { getEpisode, setEpisode } from "./episodeStorage";
+import { getEpisode, setEpisode, stageEpisode } from "./episodeStorage";
 import { requestNotificationAccess } from "./notificationAccess";
 import { setFollowUpOpen } from "./overlayActions";
 
@@ -31,13 +32,16 @@ function generateEpisodeId(nowMs: number): string {
   return nowMs.toString(16) + Math.random().toString(16).slice(2);
 }
 
-/** Resumes the episode unless it has expired, and otherwise records a new craving. */
+/**
+ * Resumes the episode unless it has expired, and otherwise starts a new one. `showEpisode` stores it, so the write does
+ * not delay the first frame of SOS.
+ */
 export function openEpisode(context: AppContext): void {
   const nowMs = Date.now();
   const episode = getEpisode(context);
-  if (episode && !isEpisodeExpired(episode, nowMs)) return;
+  if (episode && !isEpisodeExpired(episode, nowMs)) return stageEpisode(context, resumeEpisode(episode, nowMs));
   const sequenceNumber = context.store.getState().craving.episodeCount + 1;
-  setEpisode(context, createEpisode(generateEpisodeId(nowMs), sequenceNumber, nowMs));
+  stageEpisode(context, createEpisode(generateEpisodeId(nowMs), sequenceNumber, nowMs));
 }
 
 /** Records that SOS is in the foreground. Returns false if the episode has expired or ended. */

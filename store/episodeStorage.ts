@@ -13,6 +13,7 @@ function updateCravingState({ store }: AppContext, getValues: (state: CravingSta
 /** Writes the state as it is when the transaction starts, which includes whatever an earlier call failed to write. */
 async function saveCravingState(context: AppContext): Promise<void> {
   let savedEvents: CravingEvent[] = [];
+  updateCravingState(context, () => ({ isSaveQueued: true }));
   try {
     await commitPatch(context, async ({ transaction, data }) => {
       updateCravingState(context, () => ({ isSaveQueued: false }));
@@ -38,22 +39,18 @@ export function getEpisode({ store }: AppContext): Episode | null {
   return episode && clampEpisode(episode, Date.now());
 }
 
-/** Replaces the episode. `answeredEvent` is the final version of the event of the episode that ends. */
-export function setEpisode(context: AppContext, episode: Episode | null, answeredEvent?: CravingEvent): void {
-  const { episode: previous, isSaveQueued, hasSaveError } = context.store.getState().craving;
-  if (episode === previous && !hasSaveError) return;
-
+/** Replaces the episode in memory only. The next save stores it. */
+export function stageEpisode(context: AppContext, episode: Episode | null, answeredEvent?: CravingEvent): void {
+  const previous = context.store.getState().craving.episode;
   const changedEvent = answeredEvent ?? (episode?.event === previous?.event ? undefined : episode?.event);
   tickClock(context);
   updateCravingState(context, ({ episodeCount, unsavedEvents }) => ({
     episode,
-    isSaveQueued: true,
     episodeCount: episode?.sequenceNumber ?? episodeCount,
     unsavedEvents: changedEvent
       ? [...unsavedEvents.filter(({ id }) => id !== changedEvent.id), changedEvent]
       : unsavedEvents,
   }));
-  if (!isSaveQueued) void saveCravingState(context);
 
   if (previous?.timerEndsAt && previous.timerEndsAt !== episode?.timerEndsAt) {
     const { notifier, logger } = context.services;
@@ -61,7 +58,15 @@ export function setEpisode(context: AppContext, episode: Episode | null, answere
   }
 }
 
-/** Applies a clock that was set backward, and repeats a write that failed. */
+/** Replaces the episode and stores it. `answeredEvent` is the final version of the event of the episode that ends. */
+export function setEpisode(context: AppContext, episode: Episode | null, answeredEvent?: CravingEvent): void {
+  const { episode: previous, unsavedEvents, isSaveQueued, hasSaveError } = context.store.getState().craving;
+  if (episode === previous && unsavedEvents.length === 0 && !hasSaveError) return;
+  stageEpisode(context, episode, answeredEvent);
+  if (!isSaveQueued) void saveCravingState(context);
+}
+
+/** Applies a clock that was set backward, and stores what is staged or failed to be written. */
 export function refreshEpisode(context: AppContext): void {
   setEpisode(context, getEpisode(context));
 }

@@ -47,5 +47,5 @@ export function hideActionToast(context: AppContext): void {
 
 /** Shows or hides the "Did you smoke?" sheet. */
 export function setFollowUpOpen({ store }: AppContext, isFollowUpOpen: boolean): void {
-  store.setState({ isFollowUpOpen });
+  if (store.getState().isFollowUpOpen !== isFollowUpOpen) store.setState({ isFollowUpOpen });
 }

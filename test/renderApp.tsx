@@ -19,6 +19,10 @@ export async function advanceTime(durationMs = 0) {
   });
 }
 
+export function advanceFrame() {
+  return advanceTime(20);
+}
+
 export async function renderApp(app, initialUrl = "/") {
   renderRouter("./app", {
     initialUrl,
@@ -29,7 +33,7 @@ export async function renderApp(app, initialUrl = "/") {
     ),
   });
   setNow(THREE_DAYS_AFTER_QUIT);
-  await advanceTime(20);
+  await advanceFrame();
   return app;
 }
 

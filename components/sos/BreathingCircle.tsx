@@ -11,8 +11,7 @@ export const CIRCLE_DIAMETER = 196;
 /** At its smallest, the disc still encloses the text on it. */
 const SCALES: Record<BreathPhase, number> = { inhale: 1, exhale: 0.78 };
 
-/** Keeps the animation's first step out of the frame that first paints the screen. The disc would not have moved yet. */
-const START_DELAY_MS = 150;
+const RING_ALPHA_HEX = "38";
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
@@ -23,7 +22,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: Radius.pill,
     backgroundColor: colors.primaryContainer,
   },
-  ring: { borderRadius: Radius.pill, backgroundColor: colors.primary, opacity: 0.22 },
+  ring: { borderRadius: Radius.pill, backgroundColor: colors.primary + RING_ALPHA_HEX },
   disc: { flex: 1, margin: Spacing.sm, borderRadius: Radius.pill },
 }));
 
@@ -44,8 +43,7 @@ export function BreathingCircle({ phase, isRunning, children }: BreathingCircleP
     if (isMotionReduced || !isRunning) return;
     const animation = Animated.timing(scale, {
       toValue: SCALES[phase],
-      delay: START_DELAY_MS,
-      duration: BREATH_SECONDS[phase] * 1000 - START_DELAY_MS,
+      duration: BREATH_SECONDS[phase] * 1000,
       easing: Easing.inOut(Easing.sin),
       useNativeDriver: Platform.OS !== "web",
     });
@@ -55,8 +53,10 @@ export function BreathingCircle({ phase, isRunning, children }: BreathingCircleP
 
   return (
     <View style={styles.frame}>
-      <Animated.View testID="breathing-circle" style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}>
-        <View style={[StyleSheet.absoluteFill, styles.ring]} />
+      <Animated.View
+        testID="breathing-circle"
+        style={[StyleSheet.absoluteFill, styles.ring, { transform: [{ scale }] }]}
+      >
         <HeroGradient style={styles.disc} />
       </Animated.View>
       {children}

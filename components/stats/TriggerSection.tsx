@@ -5,10 +5,26 @@ import { describeDateRange } from "@/components/day/dayLabels";
 import { Card, EmptyState, ListRow, QueryView } from "@/components/ui";
 import type { TriggerCounts } from "@/db/triggerQueries";
 import { useAppState, useToday } from "@/hooks/useAppState";
+import { useCravingHistory } from "@/hooks/useCravingQueries";
 import { useQuery } from "@/hooks/useQuery";
 import { t } from "@/i18n";
 import { loadTriggerCounts } from "@/store/queries";
 import { TriggerRanking } from "./TriggerRanking";
+
+function CravingHistoryCard(): ReactNode {
+  useCravingHistory();
+  return (
+    <Card list>
+      <ListRow
+        icon="waves"
+        title={t("cravings.title")}
+        detail={t("stats.cravingsHint")}
+        testID="cravings-open"
+        onPress={() => router.navigate("/cravings")}
+      />
+    </Card>
+  );
+}
 
 function TriggerCards({ logs, cravings }: TriggerCounts): ReactNode {
   return (
@@ -36,15 +52,7 @@ function TriggerCards({ logs, cravings }: TriggerCounts): ReactNode {
           rowTestID="craving-trigger-row"
         />
       )}
-      <Card list>
-        <ListRow
-          icon="waves"
-          title={t("cravings.title")}
-          detail={t("stats.cravingsHint")}
-          testID="cravings-open"
-          onPress={() => router.navigate("/cravings")}
-        />
-      </Card>
+      <CravingHistoryCard />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import * as CravingCurveModule from "@/components/sos/CravingCurve";
 import { addResistedCraving } from "@/store/cravingActions";
 import { buildBackup, buildCraving } from "@/test/builders";
-import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
+import { advanceFrame, advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
 
 function buildBackupWithCravings(count) {
@@ -23,7 +23,7 @@ test("preloading renders SOS without showing, announcing or recording anything",
   const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve");
   AccessibilityInfo.announceForAccessibility.mockClear();
   for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
-    await advanceTime(20);
+    await advanceFrame();
     expect(screen.queryByTestId("craving-phase", { includeHiddenElements: true })).toBeNull();
   }
   expect(renderCurve).toHaveBeenCalled();
@@ -63,6 +63,7 @@ test("SOS and the history have their figures in the first render, and the histor
   await renderPreloadedApp();
   fireEvent.press(screen.getByTestId("sos-open"));
   expect(screen.getByText("You got through 4 of your last 4")).toBeOnTheScreen();
+  await advanceFrame();
   await advanceTime();
   fireEvent.press(screen.getByTestId("cravings-open"));
   expect(screen.getByTestId("craving-overall")).toHaveTextContent("4 of 4");
@@ -80,6 +81,16 @@ test.each([
   expect(screen.queryByText("4 of 4")).toBeNull();
   await advanceTime();
   expect(screen.getByTestId("craving-overall")).toHaveTextContent(expectedText);
+});
+
+test("from Stats, the history has a new craving's figures in its first render", async () => {
+  const app = await renderPreloadedApp();
+  await act(() => app.runAction(addResistedCraving));
+  await pressElement(screen.getByTestId("tab-stats"));
+  await advanceTime();
+  fireEvent.press(screen.getByTestId("cravings-open"));
+  expect(screen.getByTestId("craving-overall")).toHaveTextContent("5 of 5");
+  await advanceTime();
 });
 
 test("opening SOS, covering it and returning to it render its content once", async () => {
