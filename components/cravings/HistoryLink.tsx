@@ -1,9 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Icon, Row, Text, Touchable } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Icon, Text, Touchable } from "@/components/ui";
+import { Spacing } from "@/constants/layout";
 import { MIN_SAMPLE_COUNT } from "@/domain/cravingStats";
 import { useCravingHistory } from "@/hooks/useCravingQueries";
 import { t } from "@/i18n";
+
+const styles = StyleSheet.create({ link: { flexDirection: "row", alignItems: "center", gap: Spacing.xs } });
 
 /** The outcome of the latest cravings, as a link to the history. */
 export function HistoryLink({ onNavigate }: { onNavigate?: () => void }): ReactNode {
@@ -16,13 +20,11 @@ export function HistoryLink({ onNavigate }: { onNavigate?: () => void }): ReactN
     router.navigate("/cravings");
   };
   return (
-    <Touchable testID="cravings-open" accessibilityHint={t("cravings.open")} onPress={openHistory}>
-      <Row gap="xs" centered>
-        <Text variant="label" color="primary" centered>
-          {showsCounts ? t("cravings.recent", { ...counts }) : t("cravings.open")}
-        </Text>
-        <Icon name="chevronRight" size={16} color="primary" />
-      </Row>
+    <Touchable testID="cravings-open" accessibilityHint={t("cravings.open")} style={styles.link} onPress={openHistory}>
+      <Text variant="label" color="primary" centered>
+        {showsCounts ? t("cravings.recent", { ...counts }) : t("cravings.open")}
+      </Text>
+      <Icon name="chevronRight" size={16} color="primary" />
     </Touchable>
   );
 }

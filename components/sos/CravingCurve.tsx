@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Badge, Column, Row, Text, type IconName } from "@/components/ui";
 import { TrendChart, type ChartPoint } from "@/components/ui/TrendChart";
 import { getElapsedSeconds } from "@/domain/cravingEpisode";
@@ -53,9 +52,7 @@ export function CravingCurve({ episode }: EpisodeProps): ReactNode {
   return (
     <Column gap="none">
       <Row spread wrap>
-        <View testID="craving-phase">
-          <Badge icon={PHASE_ICONS[phase]} label={t(`sos.curve.phase.${phase}`)} />
-        </View>
+        <Badge icon={PHASE_ICONS[phase]} label={t(`sos.curve.phase.${phase}`)} testID="craving-phase" />
         <Row gap="xs">
           <ElapsedTime episode={episode} />
           <Text variant="caption">{t("sos.curve.elapsed")}</Text>

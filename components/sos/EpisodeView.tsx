@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactNode } from "react";
-import { PanResponder, StyleSheet, View, type ScrollView } from "react-native";
+import { PanResponder, StyleSheet, type ScrollView } from "react-native";
 import { HistoryLink } from "@/components/cravings/HistoryLink";
-import { Column, Icon, IconButton, Row, ScreenFrame, ScreenScroll, SegmentedControl } from "@/components/ui";
+import { Icon, IconButton, Row, ScreenFrame, ScreenScroll, SegmentedControl } from "@/components/ui";
 import { Spacing } from "@/constants/layout";
 import { useAppContext, useAppState } from "@/hooks/useAppState";
 import { t } from "@/i18n";
@@ -21,7 +21,10 @@ import { ToolPanel } from "./ToolPanel";
 
 const SWIPE_DISTANCE = 60;
 
-const styles = StyleSheet.create({ toolbar: { paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs } });
+const styles = StyleSheet.create({
+  toolbar: { marginHorizontal: Spacing.lg, marginVertical: Spacing.xs },
+  content: { gap: Spacing.sm },
+});
 
 export function EpisodeView({ episode, onClose }: EpisodeProps & { onClose(): void }): ReactNode {
   const context = useAppContext();
@@ -65,30 +68,27 @@ export function EpisodeView({ episode, onClose }: EpisodeProps & { onClose(): vo
       footer={<SosActions episode={episode} onTimerStart={() => selectTool("delay")} onClose={onClose} />}
     >
       <HapticCues episode={episode} />
-      <View style={styles.toolbar}>
-        <SegmentedControl
-          asTabs
-          label={t("sos.toolsLabel")}
-          options={CRAVING_TOOLS.map((value) => ({
-            value,
-            label: t(`sos.tools.${value}`),
-            icon: TOOL_ICONS[value],
-            testID: `sos-tab-${value}`,
-          }))}
-          value={tool}
-          onSelect={selectTool}
-        />
-      </View>
-      <ScreenScroll ref={scrollView}>
-        <Column gap="sm">
-          <CravingCurve episode={episode} />
-          <ToolPanel episode={episode} tool={tool} />
-          {hasProfile && <MotivationCard trigger={episode.event.trigger} />}
-          <EpisodeDetailsRow episode={episode} />
-          {tool === "delay" && <NotificationNotice />}
-          {tool === "tip" && hasProfile && <HelpfulTipsCard />}
-          {hasProfile && <HistoryLink />}
-        </Column>
+      <SegmentedControl
+        asTabs
+        label={t("sos.toolsLabel")}
+        options={CRAVING_TOOLS.map((value) => ({
+          value,
+          label: t(`sos.tools.${value}`),
+          icon: TOOL_ICONS[value],
+          testID: `sos-tab-${value}`,
+        }))}
+        value={tool}
+        onSelect={selectTool}
+        style={styles.toolbar}
+      />
+      <ScreenScroll ref={scrollView} contentContainerStyle={styles.content}>
+        <CravingCurve episode={episode} />
+        <ToolPanel episode={episode} tool={tool} />
+        {hasProfile && <MotivationCard trigger={episode.event.trigger} />}
+        <EpisodeDetailsRow episode={episode} />
+        {tool === "delay" && <NotificationNotice />}
+        {tool === "tip" && hasProfile && <HelpfulTipsCard />}
+        {hasProfile && <HistoryLink />}
       </ScreenScroll>
     </ScreenFrame>
   );

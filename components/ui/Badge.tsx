@@ -18,10 +18,15 @@ const styles = StyleSheet.create({
   badge: { borderRadius: Radius.card, paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs, maxWidth: "100%" },
 });
 
-export function Badge({ label, icon, tone = "primary" }: Omit<BadgeProps, "label"> & { label: ReactNode }): ReactNode {
+export function Badge({
+  label,
+  icon,
+  tone = "primary",
+  testID,
+}: Omit<BadgeProps, "label"> & { label: ReactNode; testID?: string }): ReactNode {
   const { foreground, background } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
+    <Row gap="xs" testID={testID} style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
       <Icon name={icon} size={14} color={foreground} />
       <Text variant="badge" color={foreground}>
         {label}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, View, type GestureResponderHandlers } from "react-native";
+import { KeyboardAvoidingView, Platform, View, type GestureResponderHandlers } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Spacing } from "@/constants/layout";
 import { useIsScreenFocused, useIsSheetOpen } from "@/hooks/useOverlay";
@@ -29,6 +29,9 @@ export interface ScreenProps {
 
 const TOAST_POSITION = { bottom: Spacing.sm };
 
+/** In a browser, `KeyboardAvoidingView` avoids nothing, yet measures itself whenever its screen is shown or covered. */
+const KeyboardSafeView = Platform.OS === "web" ? View : KeyboardAvoidingView;
+
 function ScreenToast(): ReactNode {
   const isSheetOpen = useIsSheetOpen();
   return useIsScreenFocused() && !isSheetOpen && <ToastOutlet position={TOAST_POSITION} />;
@@ -47,20 +50,27 @@ export function ScreenFrame({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const heading = (
+    <Text variant="heading" headingLevel={1}>
+      {title}
+    </Text>
+  );
   return (
     <SheetUnderlay
       role={placement === "modal" ? undefined : "main"}
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: placement === "tab" ? 0 : insets.bottom }]}
     >
       <Gradient direction="bottom" colors={[colors.headerGradient, colors.background]} style={styles.gradient} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardSafeView behavior="padding" style={styles.fill}>
         <Row spread wrap style={styles.header} {...headerGestures}>
-          <Row gap="md" style={styles.title}>
-            {onBack && <IconButton round icon="arrowLeft" label={t("common.back")} onPress={onBack} />}
-            <Text variant="heading" headingLevel={1}>
-              {title}
-            </Text>
-          </Row>
+          {onBack ? (
+            <Row gap="md" style={styles.title}>
+              <IconButton round icon="arrowLeft" label={t("common.back")} onPress={onBack} />
+              {heading}
+            </Row>
+          ) : (
+            heading
+          )}
           {headerAction}
         </Row>
         <View style={styles.fill}>
@@ -72,13 +82,13 @@ export function ScreenFrame({
             {footer}
           </Column>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </SheetUnderlay>
   );
 }
 
-export function ScreenScroll(props: ScrollAreaProps): ReactNode {
-  return <ScrollArea contentContainerStyle={useStyles().content} {...props} />;
+export function ScreenScroll({ contentContainerStyle, ...props }: ScrollAreaProps): ReactNode {
+  return <ScrollArea contentContainerStyle={[useStyles().content, contentContainerStyle]} {...props} />;
 }
 
 export function ScreenList<Item>(props: VirtualListProps<Item>): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { ViewStyle } from "react-native";
 import type { ChoiceProps } from "./choice";
 import { useStyles } from "./Choice.styles";
 import { Row } from "./Flex";
@@ -13,7 +14,8 @@ export function SegmentedControl<Value>({
   value,
   onSelect,
   asTabs,
-}: ChoiceProps<Value> & { asTabs?: boolean }): ReactNode {
+  style,
+}: ChoiceProps<Value> & { asTabs?: boolean; style?: ViewStyle }): ReactNode {
   const styles = useStyles();
   return (
     <Row
@@ -21,7 +23,7 @@ export function SegmentedControl<Value>({
       aria-label={label}
       gap="xs"
       wrap
-      style={[styles.surface, styles.segments]}
+      style={[styles.surface, styles.segments, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
