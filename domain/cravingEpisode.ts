@@ -101,11 +101,6 @@ export function isCheckDue(episode: EpisodeProgress, nowMs: number): boolean {
   return status === "idle" ? getElapsedSeconds(episode, nowMs) >= DELAY_SECONDS : status === "ended";
 }
 
-/** Restarts the timeout, so that the episode cannot expire before SOS is visible. */
-export function resumeEpisode(episode: Episode, nowMs: number): Episode {
-  return { ...episode, lastVisibleAt: toInstant(nowMs) };
-}
-
 /** An expired episode does not become visible again. */
 export function setVisibility(episode: Episode, isVisible: boolean, nowMs: number): Episode {
   if (isEpisodeExpired(episode, nowMs) || (!isVisible && !episode.isVisible)) return episode;

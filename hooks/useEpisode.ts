@@ -2,8 +2,9 @@ import { useEffectEvent, useLayoutEffect, useReducer } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { MINUTE_MS } from "@/domain/calendar";
 import { omitVisibility, type EpisodeProgress } from "@/domain/cravingEpisode";
-import { hideEpisode, openEpisode, showEpisode } from "@/store/episodeActions";
+import { hideEpisode, openEpisode, saveVisibleEpisode, showEpisode } from "@/store/episodeActions";
 import { useAppContext, useAppState } from "./useAppState";
+import { useIsPainted } from "./useIsPainted";
 import { useIsScreenVisible } from "./useIsScreenVisible";
 
 /** Opens an episode on mount. Returns undefined until then, and null once it was answered or deleted. */
@@ -15,8 +16,6 @@ export function useOpenedEpisode(): EpisodeProgress | null | undefined {
   useLayoutEffect(() => {
     openEpisode(context);
     markOpened();
-    // A screen that closes before its first frame has reported no visibility, so nothing else has stored the episode.
-    return () => hideEpisode(context);
   }, [context]);
   const progress = useAppState(useShallow(({ craving: { episode } }) => episode && omitVisibility(episode)));
   return isOpened ? progress : undefined;
@@ -29,16 +28,20 @@ export function useOpenedEpisode(): EpisodeProgress | null | undefined {
 export function useEpisodeVisibility(onEnded: () => void): void {
   const context = useAppContext();
   const isVisible = useIsScreenVisible();
+  const isPainted = useIsPainted();
   const handleEnded = useEffectEvent(onEnded);
 
   useLayoutEffect(() => {
     if (!isVisible) return;
     if (!showEpisode(context)) return handleEnded();
-    // A process that is killed reports nothing, so the time of visibility is also stored at an interval.
-    const interval = setInterval(() => showEpisode(context), MINUTE_MS);
-    return () => {
-      clearInterval(interval);
-      hideEpisode(context);
-    };
+    return () => hideEpisode(context);
   }, [context, isVisible]);
+
+  useLayoutEffect(() => {
+    if (!isVisible || !isPainted) return;
+    saveVisibleEpisode(context);
+    // A process that is killed reports nothing, so the time of visibility is also stored at an interval.
+    const interval = setInterval(() => saveVisibleEpisode(context), MINUTE_MS);
+    return () => clearInterval(interval);
+  }, [context, isVisible, isPainted]);
 }

@@ -5,7 +5,6 @@ import {
   createEpisode,
   getExpiryMs,
   isEpisodeExpired,
-  resumeEpisode,
   setDetails,
   setStillStrong,
   setToolUsed,
@@ -32,22 +31,25 @@ function generateEpisodeId(nowMs: number): string {
   return nowMs.toString(16) + Math.random().toString(16).slice(2);
 }
 
-/**
- * Resumes the episode unless it has expired, and otherwise starts a new one. `showEpisode` stores it, so the write does
- * not delay the first frame of SOS.
- */
+/** Resumes the episode unless it has expired, and otherwise starts a new one, in memory only. */
 export function openEpisode(context: AppContext): void {
   const nowMs = Date.now();
   const episode = getEpisode(context);
-  if (episode && !isEpisodeExpired(episode, nowMs)) return stageEpisode(context, resumeEpisode(episode, nowMs));
+  if (episode && !isEpisodeExpired(episode, nowMs)) return;
   const sequenceNumber = context.store.getState().craving.episodeCount + 1;
   stageEpisode(context, createEpisode(generateEpisodeId(nowMs), sequenceNumber, nowMs));
 }
 
-/** Records that SOS is in the foreground. Returns false if the episode has expired or ended. */
+/** Marks SOS as in the foreground, in memory only. Returns false if the episode has expired or ended. */
 export function showEpisode(context: AppContext): boolean {
-  updateEpisode(context, (episode, nowMs) => setVisibility(episode, true, nowMs));
+  const episode = getEpisode(context);
+  stageEpisode(context, episode && setVisibility(episode, true, Date.now()));
   return getEpisode(context)?.isVisible ?? false;
+}
+
+/** Stores the episode, with the present as the last instant at which SOS was visible. */
+export function saveVisibleEpisode(context: AppContext): void {
+  updateEpisode(context, (episode, nowMs) => setVisibility(episode, true, nowMs));
 }
 
 export function hideEpisode(context: AppContext): void {

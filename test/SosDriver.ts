@@ -4,6 +4,7 @@ import {
   openEpisode,
   openFollowUp,
   resolveTimerNotificationTap,
+  saveVisibleEpisode,
   showEpisode,
 } from "@/store/episodeActions";
 import { resumeApp } from "@/store/lifecycleActions";
@@ -29,7 +30,8 @@ export class SosDriver {
     this.isOpen = true;
     setFollowUpOpen(this.app.context, false);
     openEpisode(this.app.context);
-    await this.app.runAction(showEpisode);
+    showEpisode(this.app.context);
+    await this.app.runAction(saveVisibleEpisode);
   }
 
   async closeSos() {
@@ -46,6 +48,7 @@ export class SosDriver {
   async enterForeground() {
     this.isForeground = true;
     if (this.isOpen && !showEpisode(this.app.context)) await this.closeSos();
+    if (this.isOpen) saveVisibleEpisode(this.app.context);
     await this.app.runAction(resumeApp);
   }
 
@@ -57,7 +60,7 @@ export class SosDriver {
   async advanceSeconds(seconds) {
     setNow(Date.now() + seconds * 1000);
     this.app.services.notifier.fireDueNotifications();
-    if (this.isOpen && this.isForeground) showEpisode(this.app.context);
+    if (this.isOpen && this.isForeground) saveVisibleEpisode(this.app.context);
     await flushTasks();
   }
 

@@ -3,6 +3,7 @@ import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 import { HeroGradient } from "@/components/ui";
 import { Radius, Spacing } from "@/constants/layout";
 import { BREATH_SECONDS, type BreathPhase } from "@/domain/breathing";
+import { useIsPainted } from "@/hooks/useIsPainted";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { createStylesHook } from "@/hooks/useTheme";
 
@@ -37,10 +38,11 @@ interface BreathingCircleProps {
 export function BreathingCircle({ phase, isRunning, children }: BreathingCircleProps): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const isAnimating = useIsPainted() && isRunning && !isMotionReduced;
   const [scale] = useState(() => new Animated.Value(SCALES.exhale));
 
   useEffect(() => {
-    if (isMotionReduced || !isRunning) return;
+    if (!isAnimating) return;
     const animation = Animated.timing(scale, {
       toValue: SCALES[phase],
       duration: BREATH_SECONDS[phase] * 1000,
@@ -49,7 +51,7 @@ export function BreathingCircle({ phase, isRunning, children }: BreathingCircleP
     });
     animation.start();
     return () => animation.stop();
-  }, [scale, phase, isRunning, isMotionReduced]);
+  }, [scale, phase, isAnimating]);
 
   return (
     <View style={styles.frame}>

@@ -2,7 +2,7 @@ import * as Haptics from "expo-haptics";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import * as TextModule from "@/components/ui/Text.styles";
-import { advanceFrame, advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
+import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
 
 jest.mock("expo-haptics", () => ({
@@ -16,7 +16,7 @@ async function renderSos(prepareServices = (_services) => undefined) {
   await finishPreloading();
   prepareServices(app.services);
   act(() => router.navigate("/sos"));
-  await advanceFrame();
+  await advanceTime();
   return app;
 }
 
