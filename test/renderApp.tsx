@@ -39,7 +39,7 @@ export async function renderApp(app, initialUrl = "/") {
 
 /** Takes one second. Each step of `Preloader` starts a frame after the previous one has rendered. */
 export async function finishPreloading() {
-  for (let stepIndex = 0; stepIndex < 5; stepIndex++) await advanceTime(200);
+  for (let stepIndex = 0; stepIndex < 8; stepIndex++) await advanceTime(125);
 }
 
 export async function pressElement(element) {

@@ -1,3 +1,4 @@
+import { impactAsync } from "expo-haptics";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
@@ -6,6 +7,11 @@ import { addResistedCraving } from "@/store/cravingActions";
 import { buildBackup, buildCraving } from "@/test/builders";
 import { advanceFrame, advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => undefined),
+}));
 
 function buildBackupWithCravings(count) {
   const cravingEvents = Array.from({ length: count }, (_, index) => buildCraving(`2027-01-02T1${index}:00:00.000Z`));
@@ -18,7 +24,7 @@ async function renderPreloadedApp() {
   return app;
 }
 
-test("preloading renders SOS without showing, announcing or recording anything", async () => {
+test("preloading renders SOS without showing, announcing, vibrating or recording anything", async () => {
   const app = await renderApp(await launchWithBackup());
   const renderCurve = jest.spyOn(CravingCurveModule, "CravingCurve");
   AccessibilityInfo.announceForAccessibility.mockClear();
@@ -29,8 +35,18 @@ test("preloading renders SOS without showing, announcing or recording anything",
   expect(renderCurve).toHaveBeenCalled();
   renderCurve.mockRestore();
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(impactAsync).not.toHaveBeenCalled();
+  expect(app.services.logger.entries).toEqual([]);
   expect(screen.queryByText("Did you smoke?")).toBeNull();
   expect((await act(() => app.exportJson())).cravingEvents).toEqual([]);
+});
+
+test("preloading leaves a sheet that a link opened at launch, with its parameters and its input", async () => {
+  await renderApp(await launchWithBackup(), "/log?trigger=stress");
+  fireEvent.changeText(screen.getByTestId("log-quantity"), "3");
+  await finishPreloading();
+  expect(screen).toHavePathnameWithParams("/log?trigger=stress");
+  expect(screen.getByTestId("log-quantity")).toHaveDisplayValue("3");
 });
 
 test("a touch suspends preloading, which then resumes", async () => {

@@ -1,6 +1,7 @@
 import * as Haptics from "expo-haptics";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 import * as TextModule from "@/components/ui/Text.styles";
 import { advanceTime, finishPreloading, pressElement, renderApp } from "@/test/renderApp";
 import { launchWithBackup } from "@/test/TestApp";
@@ -48,6 +49,23 @@ test("the cues at 3:00 and 5:00 follow the episode's clock, and a later timer ha
   await pressElement(screen.getByTestId("delay-start"));
   const durationsMs = [117, 5, 115, 5, 55, 5].map((seconds) => seconds * 1000);
   expect(await countPulses(durationsMs)).toEqual([0, 1, 0, 1, 0, 1]);
+});
+
+test("new guidance is announced only while SOS is in front", async () => {
+  await renderSos();
+  await pressElement(screen.getByTestId("sos-tab-delay"));
+  await advanceTime(30_000);
+  const { announceForAccessibility } = AccessibilityInfo;
+  expect(screen.getByTestId("delay-guidance")).toHaveTextContent(announceForAccessibility.mock.lastCall[0]);
+
+  await pressElement(screen.getByTestId("plan-open"));
+  announceForAccessibility.mockClear();
+  await advanceTime(30_000);
+  expect(announceForAccessibility).not.toHaveBeenCalled();
+
+  await pressElement(screen.getByLabelText("Back"));
+  expect(announceForAccessibility).toHaveBeenCalledTimes(1);
+  expect(screen.getByTestId("delay-guidance")).toHaveTextContent(announceForAccessibility.mock.lastCall[0]);
 });
 
 test("a tick renders only the text that shows a time", async () => {
